@@ -6,3 +6,7 @@ export const DAY_MS = 24 * HOUR_MS
 export function toIsoTime(epochMs: number): string {
   return new Date(epochMs).toISOString()
 }
+
+export function toWholeSeconds(durationMs: number): number {
+  return Math.floor(durationMs / SECOND_MS)
+}

@@ -1,0 +1,38 @@
+import { mapLastSeenTimes } from '@/features/apps/appEntries'
+import type { GuardState } from '@/features/guard/guardState'
+import {
+  advanceClockReference,
+  getRetentionRange,
+} from '@/features/retention/retention'
+import type { Moment } from '@/types/time'
+import type { GuardRepository } from '../storage/guardRepository'
+
+/** Removes what is older than the retention from `repository` and from the returned state. */
+export async function purgeExpiredRecords(
+  repository: GuardRepository,
+  state: GuardState,
+  now: Moment
+): Promise<GuardState> {
+  const clockReference = advanceClockReference(state.clockReference, now)
+  if (state.isRetentionDefaulted) return { ...state, clockReference }
+
+  const { retentionDays } = state.settings
+  const range = getRetentionRange(retentionDays, clockReference, now)
+  await repository.sessions.purge(range)
+  await repository.intervals.purge(range)
+
+  const { monitoring } = state
+  const isInterruptionExpired =
+    monitoring.interruption !== null &&
+    monitoring.interruption.endedAt < range.cutoff
+  return {
+    ...state,
+    clockReference,
+    apps: mapLastSeenTimes(state.apps, ({ lastSeenAt }) =>
+      lastSeenAt !== null && lastSeenAt < range.cutoff ? null : lastSeenAt
+    ),
+    monitoring: isInterruptionExpired
+      ? { ...monitoring, interruption: null }
+      : monitoring,
+  }
+}
