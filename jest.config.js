@@ -23,8 +23,15 @@ module.exports = {
       ],
       setupFilesAfterEnv: ['<rootDir>/test/setUpScreenTests.js'],
       transformIgnorePatterns: [
-        'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|standard-navigation))',
+        'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|standard-navigation|react-error-boundary))',
       ],
+    },
+    {
+      displayName: 'browser',
+      testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
+      moduleNameMapper: sourceAlias,
+      globalSetup: '<rootDir>/test/browser/startPreviewServer.js',
+      globalTeardown: '<rootDir>/test/browser/stopPreviewServer.js',
     },
   ],
 }

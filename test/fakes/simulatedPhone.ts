@@ -32,6 +32,8 @@ export class SimulatedPhone {
   /** While true, events wait in the queue, as before JavaScript has started. */
   isDispatchPaused = false
   firedAlarmCount = 0
+  processCount = 0
+  private readonly processListeners = new Set<() => void>()
   private readonly sessionKeyCounts = new Map<string, number>()
 
   constructor(epochMs: number, settings: PhoneSettings) {
@@ -40,8 +42,17 @@ export class SimulatedPhone {
   }
 
   getOrStartProcess(): AppProcess {
-    this.process ??= new AppProcess(this)
-    return this.process
+    if (this.process) return this.process
+    const process = new AppProcess(this)
+    this.processCount += 1
+    this.setProcess(process)
+    return process
+  }
+
+  /** Returns the function that unsubscribes `listener`. */
+  subscribeToProcess(listener: () => void): () => void {
+    this.processListeners.add(listener)
+    return () => this.processListeners.delete(listener)
   }
 
   /** `reason` is null when Android keeps no exit record, as for a reboot. */
@@ -50,7 +61,7 @@ export class SimulatedPhone {
       this.state.processExits.push({ at: this.clock.getIsoTime(), reason })
     }
     this.process?.kill()
-    this.process = null
+    this.setProcess(null)
     this.state.isAppInFront = false
     this.drawer.cancel(GUARD_NOTIFICATION_ID)
   }
@@ -93,5 +104,10 @@ export class SimulatedPhone {
       await this.waitUntilIdle()
     }
     clock.advance(Math.max(0, endUptimeMs - getUptimeMs()))
+  }
+
+  private setProcess(process: AppProcess | null): void {
+    this.process = process
+    this.processListeners.forEach((listener) => listener())
   }
 }

@@ -5,7 +5,8 @@ import status from './status.json'
 import onboarding from './onboarding.json'
 import settings from './settings.json'
 import about from './about.json'
-import protection from './protection.json'
+import lockTest from './lockTest.json'
+import keepRunning from './keepRunning.json'
 import apps from './apps.json'
 import history from './history.json'
 import session from './session.json'
@@ -19,7 +20,8 @@ export const en = {
   onboarding,
   settings,
   about,
-  protection,
+  lockTest,
+  keepRunning,
   apps,
   history,
   session,

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Banner } from '@/components/Banner'
+import { SCREEN_MARGIN } from '@/components/theme'
+import {
+  useCommands,
+  useGuardStore,
+  useLocalizer,
+} from '@/services/runtimeContext'
+
+/** The oldest fault, above whichever screen is open. */
+export function FaultBanner(): ReactNode {
+  const { t } = useLocalizer()
+  const { refresh } = useCommands()
+  const fault = useGuardStore(({ faults }) => faults[0])
+  if (!fault) return null
+  const title = fault === 'command' ? t('common.dismiss') : t('common.tryAgain')
+  return (
+    <View style={styles.container}>
+      <Banner
+        tone="danger"
+        icon="triangle-alert"
+        title={t(`common.fault.${fault}.title`)}
+        description={t(`common.fault.${fault}.description`)}
+        actions={[{ title, onPress: () => void refresh() }]}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+})

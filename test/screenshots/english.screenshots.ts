@@ -1,0 +1,3 @@
+import { captureScenes } from './captureScenes'
+
+captureScenes('en', { language: 'en', fontScale: 1 })

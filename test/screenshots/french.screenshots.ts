@@ -1,0 +1,3 @@
+import { captureScenes } from './captureScenes'
+
+captureScenes('fr', { language: 'fr', fontScale: 1 })

@@ -1,0 +1,8 @@
+const { projects, testTimeout } = require('../../jest.config')
+
+module.exports = {
+  ...projects.find(({ displayName }) => displayName === 'browser'),
+  testTimeout,
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/screenshots/*.screenshots.ts'],
+}

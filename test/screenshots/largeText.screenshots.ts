@@ -1,0 +1,3 @@
+import { captureScenes } from './captureScenes'
+
+captureScenes('large', { language: 'en', fontScale: 2 })
