@@ -1,0 +1,2 @@
+export { createRuntimePlatform } from './runtimePlatform'
+export { createScreenPlatform } from './screenPlatform'
