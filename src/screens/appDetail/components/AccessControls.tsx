@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react'
+import { RowGroup } from '@/components/Card'
+import { PermissionTag } from '@/components/PermissionTag'
+import { LinkRow, Row } from '@/components/Row'
+import { SwitchRow } from '@/components/SwitchRow'
+import { useHasLargeText } from '@/components/useHasLargeText'
+import { useTrustFlow } from '@/components/useTrustFlow'
+import { useLocalizer } from '@/services/runtimeContext'
+import type { AppEntry } from '@/types/app'
+
+/** The permission state and the Trusted switch. */
+export function AccessControls({ app }: { app: AppEntry }): ReactNode {
+  const { t } = useLocalizer()
+  const { trustEffect, changeTrust, openTrustSheet, trustSheet } =
+    useTrustFlow()
+  const hasLargeText = useHasLargeText()
+  const permission = app.micGranted ? 'granted' : 'denied'
+  const permissionDescription = t(
+    `apps.detail.permissionDescription.${permission}`
+  )
+  return (
+    <>
+      <RowGroup>
+        {hasLargeText ? (
+          <Row
+            title={t(`apps.permission.${permission}`)}
+            description={permissionDescription}
+            icon={app.micGranted ? 'mic' : 'mic-off'}
+          />
+        ) : (
+          <Row
+            title={t('apps.detail.permissionTitle')}
+            description={permissionDescription}
+            icon={app.micGranted ? 'mic' : 'mic-off'}
+            trailing={<PermissionTag isGranted={app.micGranted} />}
+          />
+        )}
+        <SwitchRow
+          icon="star"
+          title={t('apps.trust.title')}
+          description={t(`apps.trust.effect.${trustEffect}`)}
+          isOn={app.trusted}
+          onChange={(isOn) => changeTrust(app.packageName, isOn)}
+        />
+        {app.trusted && trustEffect === 'none' && (
+          <LinkRow
+            icon="bell-off"
+            tone="primary"
+            title={t('apps.trust.setUp')}
+            onPress={openTrustSheet}
+          />
+        )}
+      </RowGroup>
+      {trustSheet}
+    </>
+  )
+}
