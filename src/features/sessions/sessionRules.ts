@@ -7,7 +7,7 @@ import { addSessionToSummary } from '../alerts/unlockSummary'
 import { updateApp } from '../apps/appEntries'
 import { getEffectiveLock, type GuardState } from '../guard/guardState'
 import { getEventMoment } from '../guard/moment'
-import { applyRules, type Transition } from '../guard/transition'
+import { applyRules, type Rule, type Transition } from '../guard/transition'
 import { addSessionToLockTest } from '../lock/lockTest'
 import { applyLastRecordingEnd } from '../lock/lockTransitions'
 import { getAlertPolicy } from './outcome'
@@ -101,21 +101,24 @@ export function applyCaptureStatusToRecordings(
 
 function closeRecording(
   state: GuardState,
-  recording: OpenRecording,
+  sessionKey: string,
   end: Moment,
   isEndObserved: boolean
 ): Transition {
+  const recording = findRecording(state, sessionKey)
+  if (!recording) return { state }
   const session = toClosedSession(recording, end, isEndObserved)
   const openRecordings = state.openRecordings.filter(
     (open) => open !== recording
   )
   const { lock, unlockSummary, lockTest } = state
+  // A lock test's recording is not the one that the user allowed.
+  const isLastRecording = openRecordings.length === 0 && lockTest === null
   return {
     state: {
       ...state,
       openRecordings,
-      lock:
-        openRecordings.length === 0 ? applyLastRecordingEnd(lock, end) : lock,
+      lock: isLastRecording ? applyLastRecordingEnd(lock, end) : lock,
       unlockSummary:
         unlockSummary && addSessionToSummary(unlockSummary, session),
       lockTest: lockTest && addSessionToLockTest(lockTest, recording),
@@ -128,21 +131,28 @@ export function stopRecording(
   state: GuardState,
   event: RecordingChangeEvent
 ): Transition {
-  const recording = findRecording(state, event.sessionKey)
-  return recording
-    ? closeRecording(state, recording, getEventMoment(event), true)
-    : { state }
+  return closeRecording(state, event.sessionKey, getEventMoment(event), true)
 }
 
-/** Closes every open session with an unknown duration, because its stop will not be reported. */
+/**
+ * Closes every open session with an unknown duration, because its stop will not
+ * be reported. None stays "blocked": it may have received audio unobserved.
+ */
 export function closeOrphanedRecordings(
   state: GuardState,
   now: Moment
 ): Transition {
   return applyRules(
     state,
-    state.openRecordings.map(
-      (recording) => (current) => closeRecording(current, recording, now, false)
-    )
+    state.openRecordings.flatMap((recording): Rule[] => [
+      (current) =>
+        applyObservation(
+          current,
+          { ...recording, isSilenced: false },
+          'released',
+          now
+        ),
+      (current) => closeRecording(current, recording.sessionKey, now, false),
+    ])
   )
 }

@@ -8,6 +8,7 @@ import { clearRefusalIfGranted } from '@/features/lock/microphonePermission'
 import type { Transition } from '@/features/guard/transition'
 import type { GuardStatus } from '@/types/bridge'
 import type { QueueCursor } from '@/types/guardRecords'
+import type { Settings } from '@/types/settings'
 import type { Moment } from '@/types/time'
 import { DAY_MS } from '@/utils/time'
 import { NewerFormatError } from '../storage/recordCodec'
@@ -38,8 +39,8 @@ export function createInputProcessor(targets: EffectTargets): ProcessInput {
   let acknowledgedCursor: QueueCursor | null = null
   /** On the monotonic clock, so that a wall clock change triggers no purge. */
   let purgeDeadline = -Infinity
-  /** Null while a purge is due. */
-  let purgedRetentionDays: number | null = null
+  /** The settings of the last purge; null while a purge is due. */
+  let purgedSettings: Settings | null = null
 
   async function loadState(): Promise<void> {
     try {
@@ -109,16 +110,16 @@ export function createInputProcessor(targets: EffectTargets): ProcessInput {
   function scheduleDailyWork(now: Moment): void {
     if (now.elapsedRealtimeMs < purgeDeadline) return
     purgeDeadline = now.elapsedRealtimeMs + DAY_MS
-    purgedRetentionDays = null
+    purgedSettings = null
     // A visible app has scanned on resume.
     if (!platform.appVisibility.isVisible()) targets.requestAppScan()
   }
 
   async function purgeIfDue(now: Moment): Promise<void> {
-    if (purgedRetentionDays === state.settings.retentionDays) return
+    if (purgedSettings === state.settings) return
     await runLoggingFailure(targets, 'Retention purge', async () => {
       state = await purgeExpiredRecords(repository, state, now)
-      purgedRetentionDays = state.settings.retentionDays
+      purgedSettings = state.settings
     })
   }
 

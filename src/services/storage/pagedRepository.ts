@@ -36,6 +36,8 @@ export class PagedRepository<Item extends PagedRecord> {
   /** Ascending by `number`; null until the keys have been listed. */
   private pages: Page<Item>[] | null = null
   private appendedRecords: Item[] = []
+  /** Until a caller asks for the whole list, only the last page stays in memory. */
+  private keepsAllPages = false
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -53,6 +55,7 @@ export class PagedRepository<Item extends PagedRecord> {
 
   /** Reads the newest unread page; resolves to false when there is none. */
   async readNextPage(): Promise<boolean> {
+    this.keepsAllPages = true
     const pages = await this.listPages()
     const page = pages.filter(({ records }) => records === null).pop()
     if (page) await this.readPage(page)
@@ -153,6 +156,8 @@ export class PagedRepository<Item extends PagedRecord> {
       this.pages = this.pages?.filter((page) => !emptyPages.has(page)) ?? null
     }
     for (const page of dirtyPages) page.isDirty = false
+    if (this.keepsAllPages) return
+    for (const page of this.pages?.slice(0, -1) ?? []) page.records = null
   }
 
   private getKey(page: Page<Item>): string {
