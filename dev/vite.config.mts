@@ -61,6 +61,10 @@ export default defineConfig(({ mode }) => ({
   optimizeDeps: {
     rolldownOptions: { resolve: { extensions }, plugins: [workletsPlugin] },
   },
-  build: { rolldownOptions: { input: resolve(root, 'phone.html') } },
+  build: {
+    rolldownOptions: {
+      input: ['index.html', 'phone.html'].map((page) => resolve(root, page)),
+    },
+  },
   server: { host: '127.0.0.1' },
 }))
