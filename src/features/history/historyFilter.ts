@@ -36,7 +36,10 @@ export function filterSessions(
     session.startedAt >= rangeStart &&
     (packageFilter === null ||
       getSessionPackage(session) === packageFilter.packageName)
-  return sessionPages.flatMap((page) => page.filter(isMatch))
+  // On Hermes, `concat` copies much faster than `flatMap`.
+  return ([] as ClosedSession[]).concat(
+    ...sessionPages.map((page) => page.filter(isMatch))
+  )
 }
 
 /** Highest count first. The key null counts the sessions of the unknown app. */

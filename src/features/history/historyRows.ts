@@ -1,3 +1,4 @@
+import { startOfDay } from 'date-fns/startOfDay'
 import type { MonitoringInterval } from '@/types/monitoring'
 import type { ClosedSession } from '@/types/session'
 import {
@@ -30,7 +31,7 @@ export interface HistoryRowsInput {
   packageFilter: PackageFilter
   /** The result of `getRangeStart`. */
   rangeStart: string
-  /** Whole days are built, newest first, until they hold this many sessions. */
+  /** Only the days back to the earliest start among this many latest matches are built. */
   sessionLimit: number
   /** A folded row is expanded when it holds one of these sessions. */
   expandedSessionIds: ReadonlySet<string>
@@ -98,7 +99,7 @@ function appendRunRows(
   if (isFolded) {
     const isExpanded = run.some(({ id }) => expandedSessionIds.has(id))
     // The oldest session gives the key, which then survives a newly closed session.
-    const key = `folded-${run.at(-1)?.id}`
+    const key = `folded-${run[run.length - 1]?.id}`
     rows.push({
       type: 'folded',
       key,
@@ -110,23 +111,37 @@ function appendRunRows(
   run.forEach((session) => rows.push(createSessionRow(session, isFolded)))
 }
 
+/** The ISO start of the oldest day to build; the empty string when every day is built. */
+function getBuildStart(
+  matches: readonly ClosedSession[],
+  sessionLimit: number
+): string {
+  if (matches.length <= sessionLimit) return ''
+  const earliest = matches
+    .slice(-sessionLimit)
+    .reduce((left, right) => (left.startedAt < right.startedAt ? left : right))
+  return startOfDay(earliest.startedAt).toISOString()
+}
+
 /** The rows of the History list, newest start first. It formats no text. */
 export function buildHistoryRows(input: HistoryRowsInput): HistoryRows {
   const { sessionPages, packageFilter, rangeStart, sessionLimit } = input
-  const sessions = filterSessions(sessionPages, packageFilter, rangeStart)
+  const matches = filterSessions(sessionPages, packageFilter, rangeStart)
+  const allGaps = listGaps(input)
+  const buildStart = getBuildStart(matches, sessionLimit)
+  const isBuilt = (record: { startedAt: string }): boolean =>
+    record.startedAt >= buildStart
+  const sessions = matches.filter(isBuilt)
+  const gaps = allGaps.filter(isBuilt)
+
   const sessionsByDay = groupByStartDay(sessions)
-  const gapsByDay = groupByStartDay(listGaps(input))
+  const gapsByDay = groupByStartDay(gaps)
   const dayStartsMs = [
     ...new Set([...sessionsByDay.keys(), ...gapsByDay.keys()]),
   ].sort((first, second) => second - first)
 
-  const matchCount = sessions.length
   const rows: HistoryRow[] = []
-  let builtSessionCount = 0
   for (const dayStartMs of dayStartsMs) {
-    if (builtSessionCount >= sessionLimit) {
-      return { rows, matchCount, builtSessionCount, hasMoreDays: true }
-    }
     const daySessions = sessionsByDay.get(dayStartMs) ?? []
     const dayGaps = gapsByDay.get(dayStartMs) ?? []
     const totals = sumSessions(daySessions)
@@ -136,7 +151,12 @@ export function buildHistoryRows(input: HistoryRowsInput): HistoryRows {
       sortNewestFirst([...daySessions, ...dayGaps]),
       input.expandedSessionIds
     )
-    builtSessionCount += daySessions.length
   }
-  return { rows, matchCount, builtSessionCount, hasMoreDays: false }
+  return {
+    rows,
+    matchCount: matches.length,
+    builtSessionCount: sessions.length,
+    hasMoreDays:
+      sessions.length < matches.length || gaps.length < allGaps.length,
+  }
 }
