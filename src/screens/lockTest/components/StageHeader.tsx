@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Emblem } from '@/components/Emblem'
+import type { IconName } from '@/components/Icon'
+import type { Tone } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
+import { LOCK_TEST_TIMEOUT_MINUTES } from '@/features/lock/lockTest'
+import { useLocalizer } from '@/services/runtimeContext'
+import type { LockTestStage } from '../useLockTest'
+
+const MIN_TALL_WINDOW_HEIGHT = 760
+
+const APPEARANCES: Record<LockTestStage, { icon: IconName; tone: Tone }> = {
+  intro: { icon: 'flask-conical', tone: 'primary' },
+  locking: { icon: 'hourglass', tone: 'neutral' },
+  notHeld: { icon: 'lock-open', tone: 'warning' },
+  ready: { icon: 'lock', tone: 'primary' },
+  recorded: { icon: 'audio-lines', tone: 'primary' },
+  silenced: { icon: 'shield-check', tone: 'success' },
+  notSilenced: { icon: 'shield-x', tone: 'danger' },
+  noRecording: { icon: 'search-x', tone: 'neutral' },
+  inconclusive: { icon: 'circle-question-mark', tone: 'warning' },
+  expired: { icon: 'timer-off', tone: 'neutral' },
+}
+
+export function StageHeader({ stage }: { stage: LockTestStage }): ReactNode {
+  const { t } = useLocalizer()
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT
+  return (
+    <View style={styles.header}>
+      <Emblem {...APPEARANCES[stage]} size={isTall ? 176 : 92} />
+      <ThemedText
+        role="heading"
+        aria-live="polite"
+        variant="title"
+        isCentered
+        style={styles.title}
+      >
+        {t(`lockTest.state.${stage}.title`)}
+      </ThemedText>
+      <ThemedText variant="paragraph" isMuted isCentered>
+        {t(`lockTest.state.${stage}.description`, {
+          minutes: LOCK_TEST_TIMEOUT_MINUTES,
+        })}
+      </ThemedText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingBottom: 4,
+  },
+  title: { alignSelf: 'stretch', marginTop: 6 },
+})
