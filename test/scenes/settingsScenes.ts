@@ -40,6 +40,10 @@ const failEveryCall =
 const damageSettings: Step = ({ device }) =>
   device.phone.storage.setMany({ settings: '{' })
 
+/** Android fails to read a value of more than 2 MB. */
+const storeUnreadablePage: Step = ({ device }) =>
+  device.phone.storage.setMany({ 'sessions.0': ' '.repeat(3_000_000) })
+
 const setExportProgress: Step = ({ page }) =>
   page.evaluate(
     'simulator.device.getRuntime().stores.history.setState({ exportProgress: 0.4 })'
@@ -142,9 +146,8 @@ export const settingsScenes: Scene[] = [
   createScene('retention-confirm', { hasSampleHistory: true }, chooseOneWeek),
   createScene(
     'retention-uncounted',
-    { hasSampleHistory: true },
-    restartWith(async () => {}),
-    failEveryCall('storageRead'),
+    {},
+    restartWith(storeUnreadablePage),
     chooseOneWeek
   ),
   createScene(

@@ -36,7 +36,7 @@ it('notices the changes when the user comes back', async () => {
     areUnusedAppRestrictionsEnabled: false,
   })
 
-  expect(screen.getByText('Every setting is ready')).toBeVisible()
+  expect(screen.getByText('The checklist is complete')).toBeVisible()
 })
 
 it('turns on Start at boot', async () => {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { RowGroup } from '@/components/Card'
 import { DetailScreen } from '@/components/DetailScreen'
 import { Section } from '@/components/Section'
@@ -14,7 +15,7 @@ export function LicencesScreen(): ReactNode {
   const { t } = useLocalizer()
   return (
     <DetailScreen title={t('about.licences.title')}>
-      <ThemedText variant="paragraph" isMuted>
+      <ThemedText variant="paragraph" isMuted style={styles.introduction}>
         {t('about.licences.introduction')}
       </ThemedText>
       {GROUPS.map((group) => (
@@ -33,3 +34,7 @@ export function LicencesScreen(): ReactNode {
     </DetailScreen>
   )
 }
+
+const styles = StyleSheet.create({
+  introduction: { marginHorizontal: 4 },
+})

@@ -12,7 +12,7 @@ function CheckMark({ isReady }: { isReady: boolean }): ReactNode {
     <View style={[styles.mark, { backgroundColor: surface }]}>
       <Icon
         name={isReady ? 'check' : 'triangle-alert'}
-        size={14}
+        size={16}
         color={accent}
       />
     </View>
@@ -43,5 +43,5 @@ export function CheckRow({ id, isReady }: GuardCheck): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  mark: { alignSelf: 'flex-start', padding: 5, borderRadius: 12 },
+  mark: { padding: 7, borderRadius: 15 },
 })

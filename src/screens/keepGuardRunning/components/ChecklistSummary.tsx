@@ -33,5 +33,10 @@ export function ChecklistSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: 6, paddingHorizontal: 12 },
+  summary: {
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    paddingBottom: 8,
+  },
 })
