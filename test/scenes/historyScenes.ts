@@ -51,12 +51,14 @@ const EDGE_CASES: SimulatorOptions = {
 const TWELVE_HOUR_LOCALE = { languageCodes: ['en'], uses24HourClock: false }
 
 /** The pattern fits both languages, because a 12-hour scene is always in English. */
-const openHistory = (phone: BrowserPhone) => phone.press(/^Histor/, 'tab')
+async function openHistory({ page, press }: BrowserPhone) {
+  await press(/^Histor/, 'tab')
+  await page.getByRole('radiogroup').waitFor()
+  await waitForAnimations(page)
+}
 
 /** Scrolls until the list has mounted the row, which can start outside the viewport. */
 async function pressRow({ page, press }: BrowserPhone, name: string) {
-  await page.getByRole('radiogroup').waitFor()
-  await waitForAnimations(page)
   await page.mouse.move(160, 400)
   while ((await page.getByRole('button', { name }).count()) === 0) {
     await page.mouse.wheel(0, 300)
@@ -78,18 +80,13 @@ async function openAppFilter(phone: BrowserPhone) {
 }
 
 /** Displays a load state that the simulated storage leaves too quickly to see. */
-async function setHistoryState({ page }: BrowserPhone, state: object) {
-  await page.evaluate('simulator.device.phone.waitUntilIdle()')
-  await page.evaluate(
-    `simulator.device.getRuntime().stores.history.setState(${JSON.stringify(state)})`
-  )
-}
-
 function showLoadState(play: NonNullable<Scene['play']>, state: object) {
   return async (phone: BrowserPhone) => {
     await play(phone)
-    await waitForAnimations(phone.page)
-    await setHistoryState(phone, state)
+    await phone.device.phone.waitUntilIdle()
+    await phone.page.evaluate(
+      `simulator.device.getRuntime().stores.history.setState(${JSON.stringify(state)})`
+    )
   }
 }
 

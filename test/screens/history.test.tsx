@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { SESSION_LIMIT_STEP } from '@/features/history/historyRows'
 import { createClosedSession } from '../fakes/sessionRecords'
 import { MESSENGER, RECORDER } from '../sampleApps'
 import {
@@ -100,6 +101,20 @@ describe('folding', () => {
 
     expect(listRowLabels()).toHaveLength(4)
   })
+})
+
+it('builds older days when the end of the list is in view', async () => {
+  const firstStartMs = Date.parse('2027-03-03T08:00')
+  const sessions = [
+    createClosedSession('2027-03-02T09:00'),
+    ...Array.from({ length: SESSION_LIMIT_STEP }, (_, index) =>
+      createClosedSession(firstStartMs + index * 40_000)
+    ),
+  ]
+
+  await openHistory(await createHistoryDevice({ sessions }))
+
+  expect(await screen.findByText('Yesterday')).toBeVisible()
 })
 
 describe('gaps', () => {

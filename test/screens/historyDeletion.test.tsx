@@ -68,7 +68,7 @@ it('clears the list and keeps trust (acceptance check 12)', async () => {
   await perform(() => device.commands.setAppTrusted(RECORDER.packageName, true))
 
   await press('Clear history')
-  await press('Delete everything')
+  await press('Delete all history')
 
   expect(screen.getByText(EMPTY_TEXT)).toBeVisible()
   expect(await device.getAppEntry(RECORDER.packageName)).toMatchObject({
@@ -90,7 +90,7 @@ it('withdraws Undo when the history is cleared', async () => {
   await deleteWithTalkBack(SINGLE_ROW)
 
   await press('Clear history')
-  await press('Delete everything')
+  await press('Delete all history')
 
   expect(screen.queryByText('Undo')).toBeNull()
 })

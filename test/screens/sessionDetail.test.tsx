@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { createClosedSession } from '../fakes/sessionRecords'
 import { CALCULATOR, MESSENGER, RECORDER } from '../sampleApps'
 import { createHistoryDevice, EMPTY_TEXT, openHistory } from './historyDriver'
@@ -39,8 +39,7 @@ async function openRunningSession() {
 
 describe('facts', () => {
   it.each([
-    'Today, 14:00:00',
-    'Today, 14:00:40',
+    'Today, 14:00:00 to 14:00:40',
     '40 s',
     'Video with sound',
     'Bluetooth',
@@ -60,7 +59,9 @@ describe('facts', () => {
 
     await openOnlySession(await createHistoryDevice({ sessions }))
 
-    expect(screen.getByText('Not seen: Guard had stopped')).toBeVisible()
+    expect(
+      screen.getByText('Today, 01:10:00. Guard stopped before it saw the end.')
+    ).toBeVisible()
   })
 
   it.each([
@@ -164,7 +165,7 @@ describe('life cycle', () => {
 
     await perform(() => device.stopRecording(sessionKey))
 
-    expect(screen.getByText('Today, 14:00:47')).toBeVisible()
+    expect(screen.getByText('Today, 14:00:00 to 14:00:47')).toBeVisible()
   })
 
   it('says that a session no longer exists', async () => {
@@ -173,6 +174,24 @@ describe('life cycle', () => {
     expect(
       screen.getByText('This session is no longer in History')
     ).toBeVisible()
+  })
+
+  it('keeps the session on screen while its end is being stored', async () => {
+    const { device, sessionKey, perform } = await openRunningSession()
+    const storage = device.phone.storage
+    const setMany = storage.setMany.bind(storage)
+    let finishWrite = () => {}
+    storage.setMany = async (entries) => {
+      await new Promise<void>((resolve) => (finishWrite = resolve))
+      storage.setMany = setMany
+      await setMany(entries)
+    }
+
+    await act(async () => void device.stopRecording(sessionKey))
+    await waitFor(() => expect(device.getSnapshot().openRecordings).toEqual([]))
+
+    expect(screen.getByText('Android did not say which app')).toBeVisible()
+    await perform(finishWrite)
   })
 
   it('deletes the session after a confirmation', async () => {

@@ -1,6 +1,8 @@
+import { createLocalizer } from '@/i18n/createLocalizer'
 import { DAY_MS } from '@/utils/time'
 import { createClosedSession } from '../../../test/fakes/sessionRecords'
 import {
+  formatSessionTimes,
   getAndroidRecordStatus,
   getNoAlertReason,
   listLockEffects,
@@ -8,6 +10,18 @@ import {
 
 const createSession = (fields = {}) =>
   createClosedSession('2027-03-03T09:00', fields)
+
+it('names both days of a session across midnight', () => {
+  const localizer = createLocalizer({
+    languageCodes: ['en'],
+    uses24HourClock: true,
+  })
+  const session = createClosedSession('2027-03-02T23:59:50')
+
+  expect(
+    formatSessionTimes(localizer, session, Date.parse('2027-03-03T09:00'))
+  ).toBe('Yesterday, 23:59:50 – Today, 00:00:20')
+})
 
 it.each([
   [{}, []],

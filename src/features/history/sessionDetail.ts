@@ -1,3 +1,5 @@
+import { isSameDay } from 'date-fns/isSameDay'
+import type { Localizer } from '@/i18n/createLocalizer'
 import type { ClosedSession, MicSession } from '@/types/session'
 import { DAY_MS } from '@/utils/time'
 import type { SessionPages } from './historyFilter'
@@ -27,6 +29,25 @@ export function getAttribution(
 ): 'reported' | 'namedByUser' | 'unknown' {
   if (session.attributedPackage !== null) return 'reported'
   return session.userConfirmedPackage === null ? 'unknown' : 'namedByUser'
+}
+
+/** "Today, 11:42:00 to 11:45:03". The end has its own day when that differs, and is left out when it was not observed. */
+export function formatSessionTimes(
+  { t, formatDay, formatTimeWithSeconds }: Localizer,
+  { startedAt, endedAt, durationSec }: MicSession,
+  nowMs: number
+): string {
+  const formatWithDay = (time: string): string =>
+    t('time.dayAndTime', {
+      day: formatDay(time, nowMs),
+      time: formatTimeWithSeconds(time),
+    })
+  const start = formatWithDay(startedAt)
+  if (endedAt === null) return t('session.times.open', { start })
+  if (durationSec === null) return t('session.times.endUnknown', { start })
+  return isSameDay(startedAt, endedAt)
+    ? t('session.times.sameDay', { start, end: formatTimeWithSeconds(endedAt) })
+    : t('session.times.otherDay', { start, end: formatWithDay(endedAt) })
 }
 
 /** What the lock did and whether the session got silence. Empty when neither played a part. */

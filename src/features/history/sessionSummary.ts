@@ -40,8 +40,8 @@ export function countNotes(
     .filter(({ noteCount }) => noteCount > 0)
 }
 
-/** Null while the session is open, and when `endedAt` is only the time at which Guard restarted or stopped. */
-export function getObservedEnd(session: MicSession): string | null {
+/** Null when `endedAt` is only the time at which Guard restarted or stopped. */
+function getObservedEnd(session: ClosedSession): string | null {
   return session.durationSec === null ? null : session.endedAt
 }
 

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Chip } from '@/components/Chip'
 import { IconButton } from '@/components/IconButton'
 import { SCREEN_MARGIN } from '@/components/theme'
+import { useHasLargeText } from '@/components/useHasLargeText'
 import type { PackageFilter } from '@/features/history/historyFilter'
 import { formatAppName } from '@/features/history/rowText'
 import { useAppsStore, useLocalizer } from '@/services/runtimeContext'
 import { RETENTION_DAYS, type RetentionDays } from '@/types/settings'
+
+/** Below this width, at a font scale of 1, the chips have short titles. */
+const MIN_FULL_TITLE_WIDTH = 400
 
 interface FilterBarProps {
   packageFilter: PackageFilter
@@ -31,22 +35,27 @@ export function FilterBar({
     ({ apps }) =>
       packageFilter && formatAppName(localizer, apps, packageFilter.packageName)
   )
+  const hasLargeText = useHasLargeText()
+  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = width < MIN_FULL_TITLE_WIDTH * fontScale
+  const allAppsKey = isNarrow
+    ? 'history.filter.allAppsShort'
+    : 'history.filter.allApps'
+  const daysKey = isNarrow ? 'history.filter.daysShort' : 'common.dayCount'
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.filters}
-      >
-        <Chip
-          title={appName ?? t('history.filter.allAppsShort')}
-          label={t('history.filter.label', {
-            app: appName ?? t('history.filter.allApps'),
-          })}
-          trailingIcon="chevron-down"
-          isSelected={packageFilter !== null}
-          onPress={onOpenAppFilter}
-        />
+      <View style={[styles.filters, hasLargeText && styles.wrapping]}>
+        <View style={styles.appChip}>
+          <Chip
+            title={appName ?? t(allAppsKey)}
+            label={t('history.filter.label', {
+              app: appName ?? t('history.filter.allApps'),
+            })}
+            trailingIcon="chevron-down"
+            isSelected={packageFilter !== null}
+            onPress={onOpenAppFilter}
+          />
+        </View>
         <View
           role="radiogroup"
           aria-label={t('history.filter.range')}
@@ -56,9 +65,7 @@ export function FilterBar({
             <Chip
               key={count}
               title={
-                count === rangeDays
-                  ? t('common.dayCount', { count })
-                  : String(count)
+                count === rangeDays ? t(daysKey, { count }) : String(count)
               }
               label={t('history.filter.lastDays', { count })}
               isSelected={count === rangeDays}
@@ -66,7 +73,7 @@ export function FilterBar({
             />
           ))}
         </View>
-      </ScrollView>
+      </View>
       {canClear && (
         <IconButton
           icon="trash-2"
@@ -81,10 +88,17 @@ export function FilterBar({
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingVertical: 4,
     paddingRight: 4,
   },
-  filters: { gap: 6, paddingLeft: SCREEN_MARGIN },
-  ranges: { flexDirection: 'row', gap: 6 },
+  filters: {
+    flex: 1,
+    flexDirection: 'row',
+    columnGap: 4,
+    paddingLeft: SCREEN_MARGIN,
+  },
+  wrapping: { flexWrap: 'wrap', rowGap: 6, paddingTop: 4 },
+  appChip: { flexShrink: 1 },
+  ranges: { flexDirection: 'row', gap: 4 },
 })

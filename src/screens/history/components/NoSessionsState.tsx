@@ -68,7 +68,7 @@ export function NoSessionsState({
   }
   const content = getContent()
   if (!isCompact) return <EmptyState {...content} />
-  const { action, tone = 'neutral', ...bannerProps } = content
+  const { action, tone = 'primary', ...bannerProps } = content
   return <Banner {...bannerProps} tone={tone} actions={action && [action]} />
 }
 

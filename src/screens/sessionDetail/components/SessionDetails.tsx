@@ -34,7 +34,7 @@ export function SessionDetails({
   session,
   openSince,
 }: SessionDetailsProps): ReactNode {
-  const { t, formatDayAndTime } = useLocalizer()
+  const { t } = useLocalizer()
   const navigation = useNavigation()
   const { openSettings } = useCommands()
   const nowMs = useCurrentMoment(MINUTE_MS).epochMs
@@ -82,7 +82,8 @@ export function SessionDetails({
       {!isReported && (
         <AndroidRecordSection
           status={recordStatus}
-          startTime={formatDayAndTime(session.startedAt, nowMs)}
+          startedAt={session.startedAt}
+          nowMs={nowMs}
         />
       )}
       {openSince === null && <DeleteSessionButton sessionId={session.id} />}

@@ -1,46 +1,62 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CARD_PADDING, RowGroup } from '@/components/Card'
-import { GAP } from '@/components/theme'
+import { Icon, type IconName } from '@/components/Icon'
 import { ThemedText } from '@/components/ThemedText'
 import { useCurrentMoment } from '@/components/useCurrentMoment'
 import { useHasLargeText } from '@/components/useHasLargeText'
 import { getElapsedMs } from '@/features/guard/moment'
-import { getNoAlertReason } from '@/features/history/sessionDetail'
-import { getObservedEnd } from '@/features/history/sessionSummary'
+import {
+  formatSessionTimes,
+  getNoAlertReason,
+} from '@/features/history/sessionDetail'
 import { useLocalizer } from '@/services/runtimeContext'
-import type { MicSession } from '@/types/session'
+import type { AudioSource, InputDevice, MicSession } from '@/types/session'
 import type { Moment } from '@/types/time'
 import { SECOND_MS, toWholeSeconds } from '@/utils/time'
 
-function Fact({ name, value }: { name: string; value: string }): ReactNode {
+const ICON_BY_SOURCE: Record<AudioSource, IconName> = {
+  voice_comm: 'phone',
+  mic: 'audio-lines',
+  camcorder: 'video',
+  voice_recognition: 'speech',
+  unknown: 'audio-lines',
+}
+
+const ICON_BY_INPUT_DEVICE: Record<InputDevice, IconName> = {
+  built_in: 'mic',
+  wired: 'headset',
+  bluetooth: 'bluetooth',
+  usb: 'usb',
+  unknown: 'mic',
+}
+
+interface FactProps {
+  icon: IconName
+  name: string
+  value: string
+}
+
+function Fact({ icon, name, value }: FactProps): ReactNode {
   const hasLargeText = useHasLargeText()
   return (
-    <View accessible style={[styles.fact, !hasLargeText && styles.inlineFact]}>
-      <ThemedText isMuted>{name}</ThemedText>
-      <ThemedText
-        variant="label"
-        isTabular
-        style={!hasLargeText && styles.inlineValue}
-      >
-        {value}
-      </ThemedText>
+    <View accessible style={[styles.fact, hasLargeText && styles.fullWidth]}>
+      <View style={styles.factIcon}>
+        <Icon name={icon} size={18} />
+      </View>
+      <View style={styles.factTexts}>
+        <ThemedText variant="caption">{name}</ThemedText>
+        <ThemedText variant="label">{value}</ThemedText>
+      </View>
     </View>
   )
 }
 
 /** Its own component, so that the tick renders nothing else. */
-function ElapsedTimeFact({ start }: { start: Moment }): ReactNode {
-  const { t, formatSeconds } = useLocalizer()
+function ElapsedTime({ start }: { start: Moment }): ReactNode {
+  const { formatSeconds } = useLocalizer()
   const elapsedMs = getElapsedMs(start, useCurrentMoment(SECOND_MS))
-  return (
-    <Fact
-      name={t('session.facts.duration')}
-      value={formatSeconds(
-        elapsedMs === null ? null : toWholeSeconds(elapsedMs)
-      )}
-    />
-  )
+  return formatSeconds(elapsedMs === null ? null : toWholeSeconds(elapsedMs))
 }
 
 interface SessionFactsProps {
@@ -55,68 +71,80 @@ export function SessionFacts({
   openSince,
   nowMs,
 }: SessionFactsProps): ReactNode {
-  const { t, formatDay, formatTimeWithSeconds, formatSeconds } = useLocalizer()
-  const endedAt = getObservedEnd(session)
+  const localizer = useLocalizer()
+  const { t } = localizer
+  const { durationSec, source, inputDevice, lockStateAtStart } = session
   const noAlertReason = getNoAlertReason(session)
-  const formatInstant = (time: string): string =>
-    t('time.dayAndTime', {
-      day: formatDay(time, nowMs),
-      time: formatTimeWithSeconds(time),
-    })
-
   return (
     <RowGroup>
-      <Fact
-        name={t('session.facts.started')}
-        value={formatInstant(session.startedAt)}
-      />
-      {openSince === null && (
+      <View accessible style={styles.times}>
+        <ThemedText variant="title" isTabular={openSince !== null}>
+          {openSince ? (
+            <ElapsedTime start={openSince} />
+          ) : (
+            localizer.formatSeconds(durationSec)
+          )}
+        </ThemedText>
+        <ThemedText isMuted>
+          {formatSessionTimes(localizer, session, nowMs)}
+        </ThemedText>
+      </View>
+      <View style={styles.facts}>
         <Fact
-          name={t('session.facts.ended')}
-          value={endedAt ? formatInstant(endedAt) : t('session.endUnknown')}
+          icon={ICON_BY_SOURCE[source]}
+          name={t('session.facts.kind')}
+          value={t(`session.source.${source}`)}
         />
-      )}
-      {openSince === null ? (
         <Fact
-          name={t('session.facts.duration')}
-          value={formatSeconds(session.durationSec)}
+          icon={ICON_BY_INPUT_DEVICE[inputDevice]}
+          name={t('session.facts.microphone')}
+          value={t(`session.inputDevice.${inputDevice}`)}
         />
-      ) : (
-        <ElapsedTimeFact start={openSince} />
-      )}
-      <Fact
-        name={t('session.facts.kind')}
-        value={t(`session.source.${session.source}`)}
-      />
-      <Fact
-        name={t('session.facts.microphone')}
-        value={t(`session.inputDevice.${session.inputDevice}`)}
-      />
-      <Fact
-        name={t('session.facts.screen')}
-        value={
-          session.screenOn ? t('session.screenOn') : t('session.screenOff')
-        }
-      />
-      <Fact
-        name={t('session.facts.lock')}
-        value={t(`session.lockMode.${session.lockStateAtStart}`)}
-      />
-      {session.duringCall && (
-        <Fact name={t('session.facts.call')} value={t('session.yes')} />
-      )}
-      {noAlertReason !== null && (
         <Fact
-          name={t('session.facts.alert')}
-          value={t(`session.noAlertReason.${noAlertReason}`)}
+          icon="smartphone"
+          name={t('session.facts.screen')}
+          value={t(session.screenOn ? 'session.screenOn' : 'session.screenOff')}
         />
-      )}
+        <Fact
+          icon={lockStateAtStart === 'locked' ? 'lock' : 'lock-open'}
+          name={t('session.facts.lock')}
+          value={t(`session.lockMode.${lockStateAtStart}`)}
+        />
+        {session.duringCall && (
+          <Fact
+            icon="phone-call"
+            name={t('session.facts.call')}
+            value={t('session.yes')}
+          />
+        )}
+        {noAlertReason !== null && (
+          <Fact
+            icon="bell-off"
+            name={t('session.facts.alert')}
+            value={t(`session.noAlertReason.${noAlertReason}`)}
+          />
+        )}
+      </View>
     </RowGroup>
   )
 }
 
 const styles = StyleSheet.create({
-  fact: { paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
-  inlineFact: { flexDirection: 'row', gap: GAP },
-  inlineValue: { flex: 1, textAlign: 'right' },
+  times: { gap: 2, padding: CARD_PADDING },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingLeft: CARD_PADDING,
+    paddingVertical: CARD_PADDING / 2,
+  },
+  fact: {
+    flexDirection: 'row',
+    gap: 10,
+    width: '50%',
+    paddingRight: 8,
+    paddingVertical: CARD_PADDING / 2,
+  },
+  fullWidth: { width: '100%' },
+  factIcon: { paddingTop: 9 },
+  factTexts: { flex: 1 },
 })

@@ -41,7 +41,11 @@ export function CandidatesSection({
   return (
     <Section
       title={t('session.candidates.title')}
-      note={t('session.candidates.note')}
+      note={
+        candidatePackages.length > 0
+          ? t('session.candidates.note')
+          : t('session.candidates.noneNote')
+      }
     >
       <RowGroup>
         {candidatePackages.map((packageName) => (
@@ -87,17 +91,22 @@ export function ForegroundSection({
 
 export function AndroidRecordSection({
   status,
-  startTime,
+  startedAt,
+  nowMs,
 }: {
   status: AndroidRecordStatus
-  startTime: string
+  startedAt: string
+  nowMs: number
 }): ReactNode {
-  const { t } = useLocalizer()
+  const { t, formatTime, formatDay } = useLocalizer()
   return (
     <Section title={t('session.androidRecord.title')}>
       <Card>
         <ThemedText variant="paragraph">
-          {t(`session.androidRecord.${status}`, { time: startTime })}
+          {t(`session.androidRecord.${status}`, {
+            time: formatTime(startedAt),
+            day: formatDay(startedAt, nowMs),
+          })}
         </ThemedText>
       </Card>
       <AppNamesNotice text={t('session.namesNotice')} />
