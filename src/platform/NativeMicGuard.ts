@@ -1,6 +1,6 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native'
 
-/** The codegen input for `MicGuardModule.kt`. `MicGuardBridge` documents each method. */
+/** The codegen input for `MicGuardModule.kt`. `MicGuardBridge` documents the methods that it shares. */
 export interface Spec extends TurboModule {
   startGuard(): Promise<void>
   stopGuard(): Promise<void>
@@ -19,6 +19,8 @@ export interface Spec extends TurboModule {
   setDeadline(elapsedRealtimeMs: number): Promise<void>
   setStartFlags(guardEnabled: boolean, startAtBoot: boolean): Promise<void>
   clearNativeData(): Promise<void>
+  /** Unlike `setTimeout`, this also resolves in the background. It does not wake the phone. */
+  waitForDelay(delayMs: number): Promise<void>
   addListener(eventName: string): void
   removeListeners(count: number): void
 }

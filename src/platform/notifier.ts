@@ -1,6 +1,8 @@
 import notifee, { AuthorizationStatus, type Event } from '@notifee/react-native'
 import { GUARD_NOTIFICATION_ID, type Notifier } from '@/types/notification'
 import type { AppVisibility, RuntimePlatform } from '@/types/platform'
+import { withGuardRepost } from './guardRepost'
+import NativeMicGuard from './NativeMicGuard'
 import { toNotifeeNotification } from './notifeeNotification'
 import { createPressRouter } from './notificationPresses'
 
@@ -13,12 +15,19 @@ export function createNotifier(
     logError('Could not deliver a notification press', error)
   }
 
-  return {
-    async displayNotification(notification) {
-      await notifee.displayNotification(toNotifeeNotification(notification))
+  const poster = withGuardRepost(
+    {
+      async displayNotification(notification) {
+        await notifee.displayNotification(toNotifeeNotification(notification))
+      },
+      cancelNotification: (id) => notifee.cancelDisplayedNotification(id),
     },
+    (delayMs) => NativeMicGuard.waitForDelay(delayMs),
+    logError
+  )
 
-    cancelNotification: (id) => notifee.cancelDisplayedNotification(id),
+  return {
+    ...poster,
 
     async cancelAlerts() {
       const displayed = await notifee.getDisplayedNotifications()
