@@ -52,6 +52,14 @@ function getPeriodRange(days: readonly DayRange[]): DayRange {
   return { start: days[0]?.start ?? '', end: days.at(-1)?.end ?? '' }
 }
 
+function containsTime(range: DayRange | undefined, time: string): boolean {
+  return range !== undefined && time >= range.start && time < range.end
+}
+
+function findDayIndex(days: readonly DayRange[], time: string): number {
+  return days.findIndex((day) => containsTime(day, time))
+}
+
 function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0)
 }
@@ -77,21 +85,23 @@ export function getAppStatistics(
   days: readonly DayRange[]
 ): AppStatistics {
   const period = getPeriodRange(days)
-  const dayEnds = days.map(({ end }) => end)
   const dailyCounts = days.map(() => 0)
   const latestSessions: MicSession[] = []
   let unattributedCount = 0
+  let dayIndex = 0
 
   // The result is independent of the order; newest first needs the fewest insertions.
   for (const page of [...sessionPages].reverse()) {
     for (const session of page) {
       const { attributedPackage, startedAt } = session
-      const isInPeriod = startedAt >= period.start && startedAt < period.end
+      const isInPeriod = containsTime(period, startedAt)
       if (attributedPackage === null && isInPeriod) unattributedCount++
       if (attributedPackage !== packageName) continue
       insertIfLatest(latestSessions, session)
       if (!isInPeriod) continue
-      const dayIndex = dayEnds.findIndex((end) => startedAt < end)
+      // Consecutive sessions mostly share a day, which saves the search.
+      if (!containsTime(days[dayIndex], startedAt))
+        dayIndex = findDayIndex(days, startedAt)
       dailyCounts[dayIndex] = (dailyCounts[dayIndex] ?? 0) + 1
     }
   }

@@ -15,26 +15,22 @@ export function AccessControls({ app }: { app: AppEntry }): ReactNode {
     useTrustFlow()
   const hasLargeText = useHasLargeText()
   const permission = app.micGranted ? 'granted' : 'denied'
-  const permissionDescription = t(
-    `apps.detail.permissionDescription.${permission}`
-  )
   return (
     <>
       <RowGroup>
-        {hasLargeText ? (
-          <Row
-            title={t(`apps.permission.${permission}`)}
-            description={permissionDescription}
-            icon={app.micGranted ? 'mic' : 'mic-off'}
-          />
-        ) : (
-          <Row
-            title={t('apps.detail.permissionTitle')}
-            description={permissionDescription}
-            icon={app.micGranted ? 'mic' : 'mic-off'}
-            trailing={<PermissionTag isGranted={app.micGranted} />}
-          />
-        )}
+        {/* With large text the title states the permission, because a tag would not fit. */}
+        <Row
+          icon={app.micGranted ? 'mic' : 'mic-off'}
+          title={
+            hasLargeText
+              ? t(`apps.permission.${permission}`)
+              : t('apps.detail.permissionTitle')
+          }
+          description={t(`apps.detail.permissionDescription.${permission}`)}
+          trailing={
+            !hasLargeText && <PermissionTag isGranted={app.micGranted} />
+          }
+        />
         <SwitchRow
           icon="star"
           title={t('apps.trust.title')}

@@ -6,6 +6,7 @@ import { Section } from '@/components/Section'
 import { GAP } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { useAreAppNamesReported } from '@/components/useAreAppNamesReported'
+import { useHasLargeText } from '@/components/useHasLargeText'
 import {
   MONTH_DAY_COUNT,
   WEEK_DAY_COUNT,
@@ -82,6 +83,7 @@ export function ActivityCard(props: ActivityCardProps): ReactNode {
   const { days, statistics, coverage, nowMs } = props
   const localizer = useLocalizer()
   const { t, formatDay } = localizer
+  const hasLargeText = useHasLargeText()
   const caveats = listCaveats(localizer, props)
   // Without reported names, an empty chart would read as "never recorded".
   const hasChart =
@@ -90,10 +92,10 @@ export function ActivityCard(props: ActivityCardProps): ReactNode {
   return (
     <Section
       title={t('apps.detail.activity')}
-      note={caveats.length > 0 ? caveats.join(' ') : undefined}
+      note={caveats.length > 0 ? caveats.join('\n') : undefined}
     >
       <Card style={styles.card}>
-        <View style={styles.counts}>
+        <View style={hasLargeText ? styles.countColumn : styles.countRow}>
           <SessionCount
             count={statistics.weekCount}
             dayCount={WEEK_DAY_COUNT}
@@ -118,6 +120,7 @@ export function ActivityCard(props: ActivityCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: GAP },
-  counts: { flexDirection: 'row', gap: GAP },
-  count: { flex: 1, justifyContent: 'flex-end' },
+  countRow: { flexDirection: 'row', gap: GAP },
+  countColumn: { gap: GAP },
+  count: { flexGrow: 1, minWidth: '46%', justifyContent: 'flex-end' },
 })

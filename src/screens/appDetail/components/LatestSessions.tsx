@@ -13,7 +13,7 @@ import { getSessionBadge } from '@/features/sessions/sessionBadge'
 import { useLocalizer } from '@/services/runtimeContext'
 import type { MicSession } from '@/types/session'
 
-/** The duration and the badge move below the time when they do not fit beside it. */
+/** The badge moves below the time when it does not fit beside it. */
 function SessionRow({
   session,
   nowMs,
@@ -32,10 +32,10 @@ function SessionRow({
       style={styles.row}
     >
       <View style={styles.content}>
-        <ThemedText variant="label" isTabular>
-          {formatDayAndTime(session.startedAt, nowMs)}
-        </ThemedText>
-        <View style={styles.result}>
+        <View style={styles.texts}>
+          <ThemedText variant="label" isTabular>
+            {formatDayAndTime(session.startedAt, nowMs)}
+          </ThemedText>
           {session.endedAt === null ? (
             <ThemedText variant="detailLabel" color={theme.danger.accent}>
               {t('apps.detail.inProgress')}
@@ -45,8 +45,8 @@ function SessionRow({
               {formatSeconds(session.durationSec)}
             </ThemedText>
           )}
-          <SessionTag badge={getSessionBadge(session)} />
         </View>
+        <SessionTag badge={getSessionBadge(session)} />
       </View>
       <Icon name="chevron-right" size={18} />
     </Touchable>
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: CARD_PADDING,
-    paddingVertical: 11,
+    paddingVertical: 9,
   },
   content: {
     flex: 1,
@@ -99,11 +99,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 4,
   },
-  result: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    maxWidth: '100%',
-    columnGap: 8,
-  },
+  texts: { maxWidth: '100%', gap: 1 },
 })

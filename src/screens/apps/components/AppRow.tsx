@@ -69,14 +69,16 @@ export const AppRow = memo(function AppRow({
       <Touchable onPress={openDetails} style={styles.details}>
         <AppIcon packageName={packageName} size={44} />
         <View style={styles.texts}>
-          <ThemedText variant="label" numberOfLines={2} style={styles.label}>
-            {app.label}
-          </ThemedText>
+          <View style={styles.titleLine}>
+            <ThemedText variant="label" numberOfLines={2} style={styles.label}>
+              {app.label}
+            </ThemedText>
+            {!hasTagColumn && tags}
+          </View>
           <ThemedText variant="detail" numberOfLines={1} ellipsizeMode="middle">
             {packageName}
           </ThemedText>
           <LastSessionLine app={app} nowMs={nowMs} />
-          {!hasTagColumn && tags}
         </View>
         {hasTagColumn && tags}
       </Touchable>
@@ -107,8 +109,15 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   texts: { flex: 1, gap: 1 },
-  // Keeps a right-to-left label beside its icon.
-  label: { alignSelf: 'flex-start', maxWidth: '100%' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    rowGap: 2,
+  },
+  label: { maxWidth: '100%' },
   tagColumn: { alignItems: 'flex-end', gap: 4 },
-  tagLine: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4 },
+  tagLine: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, maxWidth: '100%' },
 })

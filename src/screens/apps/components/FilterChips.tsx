@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Chip } from '@/components/Chip'
 import { SCREEN_MARGIN } from '@/components/theme'
+import { useHasLargeText } from '@/components/useHasLargeText'
 import { APP_FILTERS, type AppFilter } from '@/features/apps/appList'
 import { useLocalizer } from '@/services/runtimeContext'
 
@@ -15,13 +16,17 @@ export function FilterChips({
   onSelect,
 }: FilterChipsProps): ReactNode {
   const { t } = useLocalizer()
+  const hasLargeText = useHasLargeText()
   return (
     <View role="radiogroup" aria-label={t('apps.filters.label')}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[
+          styles.chips,
+          hasLargeText && styles.largeChips,
+        ]}
       >
         {APP_FILTERS.map((filter) => (
           <Chip
@@ -38,4 +43,5 @@ export function FilterChips({
 
 const styles = StyleSheet.create({
   chips: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
+  largeChips: { paddingVertical: 10 },
 })

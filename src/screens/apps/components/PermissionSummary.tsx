@@ -1,43 +1,32 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { Card } from '@/components/Card'
-import { useTheme } from '@/components/theme'
-import { ThemedText } from '@/components/ThemedText'
+import { RowGroup } from '@/components/Card'
+import { Emblem } from '@/components/Emblem'
+import { Row } from '@/components/Row'
+import { useHasLargeText } from '@/components/useHasLargeText'
 import { useLocalizer } from '@/services/runtimeContext'
 import type { AppEntry } from '@/types/app'
 
-/** How many of `apps` hold the permission, as a sentence and a bar. */
 export function PermissionSummary({
   apps,
 }: {
   apps: readonly AppEntry[]
 }): ReactNode {
   const { t } = useLocalizer()
-  const theme = useTheme()
+  const hasLargeText = useHasLargeText()
   const grantedCount = apps.filter((app) => app.micGranted).length
-  const segments = [
-    { flex: grantedCount, backgroundColor: theme.warning.accent },
-    { flex: apps.length - grantedCount, backgroundColor: theme.border },
-  ].filter(({ flex }) => flex > 0)
+  const trustedCount = apps.filter((app) => app.trusted).length
   return (
-    <Card style={styles.card}>
-      <ThemedText variant="label">
-        {t('apps.summary', { count: grantedCount, total: apps.length })}
-      </ThemedText>
-      <View style={styles.bar}>
-        {segments.map((segment) => (
-          <View
-            key={segment.backgroundColor}
-            style={[styles.segment, segment]}
-          />
-        ))}
-      </View>
-    </Card>
+    <RowGroup>
+      <Row
+        leading={
+          !hasLargeText && <Emblem icon="mic" tone="primary" size={52} />
+        }
+        title={t('apps.summary', { count: grantedCount, total: apps.length })}
+        description={[
+          t('apps.trustedCount', { count: trustedCount }),
+          t('apps.deniedCount', { count: apps.length - grantedCount }),
+        ].join(' · ')}
+      />
+    </RowGroup>
   )
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 10 },
-  bar: { flexDirection: 'row', gap: 3 },
-  segment: { height: 6, minWidth: 6, borderRadius: 3 },
-})
