@@ -23,7 +23,7 @@ describe('rows', () => {
     await openHistory(device)
 
     expect(
-      screen.getByRole('button', { name: /^Unknown app,/ })
+      screen.getByRole('button', { name: /, Unknown app,/ })
     ).toHaveTextContent(/Unknown app.*Recorder· foreground, not confirmed/)
   })
 
@@ -36,13 +36,13 @@ describe('rows', () => {
     )
 
     expect(listRowLabels()).toEqual([
-      'Recorder, 14:00 to 14:01, 1 min 30 s, Alerted.',
+      '14:00 – 14:01, Recorder, 1 min 30 s, Alerted.',
     ])
   })
 
   it.each([
-    [true, 'Unknown app, 14:00 to 14:02, 2 min, Alerted.'],
-    [false, 'Unknown app, 2:00 PM to 2:02 PM, 2 min, Alerted.'],
+    [true, '14:00 – 14:02, Unknown app, 2 min, Alerted.'],
+    [false, '2:00 PM – 2:02 PM, Unknown app, 2 min, Alerted.'],
   ])('follows uses24HourClock = %s', async (uses24HourClock, expected) => {
     const locale = { languageCodes: ['en'], uses24HourClock }
     const device = await createHistoryDevice({ locale })
@@ -61,7 +61,7 @@ describe('rows', () => {
 
     expect(screen.getByRole('heading', { name: /^Yesterday/ })).toBeVisible()
     expect(listRowLabels()).toEqual([
-      'Unknown app, 23:50 to 00:10, 20 min, Alerted, Ended the next day.',
+      '23:50 – 00:10, Unknown app, 20 min, Alerted, Ended the next day.',
     ])
   })
 
@@ -90,14 +90,14 @@ describe('folding', () => {
     await openHistoryWithRecordings(15)
 
     expect(listRowLabels()).toEqual([
-      'Unknown app, 15 sessions, 14:00 to 14:04, 1 min, Alerted.',
+      '14:00 – 14:04, Unknown app, 1 min, Alerted, 15 sessions.',
     ])
   })
 
   it('expands a folded row into its sessions', async () => {
     const { press } = await openHistoryWithRecordings(3)
 
-    await press(/^Unknown app, 3 sessions/)
+    await press(/, 3 sessions/)
 
     expect(listRowLabels()).toHaveLength(4)
   })
@@ -152,8 +152,8 @@ describe('filters', () => {
       userConfirmedPackage: RECORDER.packageName,
     }),
   ]
-  const OLD_ROW = 'Unknown app, 15:00 to 15:00, 30 s, No alert.'
-  const NAMED_ROW = 'Recorder, Named by you, 09:00 to 09:00, 30 s, Alerted.'
+  const OLD_ROW = '15:00 – 15:00, Unknown app, 30 s, No alert.'
+  const NAMED_ROW = '09:00 – 09:00, Recorder, 30 s, Alerted, Named by you.'
 
   async function openFilteredHistory(appName) {
     const app = await openHistory(await createHistoryDevice({ sessions }))

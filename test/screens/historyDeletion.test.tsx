@@ -8,8 +8,8 @@ import {
   openHistory,
 } from './historyDriver'
 
-const SINGLE_ROW = /^Unknown app, 12:00/
-const FOLDED_ROW = /^Unknown app, 3 sessions/
+const SINGLE_ROW = /^12:00 –/
+const FOLDED_ROW = /, 3 sessions/
 
 async function openHistoryWithSessions() {
   const sessions = ['09:00', '09:01', '09:02', '12:00'].map((time) =>

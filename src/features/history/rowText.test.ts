@@ -23,7 +23,7 @@ describe('session rows', () => {
     })
 
     expect(formatRow(session).sentence).toBe(
-      'Unknown app, 09:00 to 09:01, 1 min 10 s, Alerted, Calculator (foreground, not confirmed), Lock paused for a call.'
+      '09:00 – 09:01, Unknown app, 1 min 10 s, Alerted, Calculator (foreground, not confirmed), Lock paused for a call.'
     )
   })
 
@@ -34,7 +34,7 @@ describe('session rows', () => {
     })
 
     expect(formatRow(session).sentence).toBe(
-      'Unknown app, started at 01:10, Duration unknown, Alerted.'
+      '01:10, Unknown app, Duration unknown, Alerted.'
     )
   })
 

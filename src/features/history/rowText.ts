@@ -22,10 +22,11 @@ export interface SessionRowText {
   startTime: string
   /** Null when the end was not observed. */
   endTime: string | null
+  timeRange: string
   duration: string
   foregroundLabel: string | null
   notes: string[]
-  /** The whole row, for TalkBack. */
+  /** The whole row, for TalkBack. It has the visible words in their order, so that voice control can match them (WCAG 2.5.3). */
   sentence: string
 }
 
@@ -112,18 +113,18 @@ export function formatSessionRow(
     ...formatNotes(localizer, sessions),
   ].filter((note) => note !== null)
 
+  const timeRange = end === null ? start : `${start} – ${end}`
+
   const clauses = [
+    timeRange,
     title,
-    isNamedByUser && t('history.namedByYou'),
-    sessions.length > 1 && t('common.sessionCount', { count: sessions.length }),
-    end === null
-      ? t('history.startOnly', { start })
-      : t('history.timeRange', { start, end }),
     duration,
     t(`common.badge.${badge}`),
+    isNamedByUser && t('history.namedByYou'),
     foregroundLabel &&
       `${foregroundLabel} (${t('common.foregroundNotConfirmed')})`,
     ...notes,
+    sessions.length > 1 && t('common.sessionCount', { count: sessions.length }),
   ]
   return {
     packageName,
@@ -132,6 +133,7 @@ export function formatSessionRow(
     badge,
     startTime: start,
     endTime: end,
+    timeRange,
     duration,
     foregroundLabel,
     notes,

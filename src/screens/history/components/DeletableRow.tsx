@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react'
+import { useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Swipeable, {
   type SwipeableMethods,
@@ -26,6 +26,7 @@ export function DeletableRow({
   const { screenPlatform } = useDependencies()
   const theme = useTheme()
   const swipeableRef = useRef<SwipeableMethods>(null)
+  const [isSwiping, setIsSwiping] = useState(false)
 
   async function deleteRow(): Promise<void> {
     screenPlatform.playHaptic('warning')
@@ -48,11 +49,14 @@ export function DeletableRow({
       ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD}
       renderRightActions={renderBackdrop}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => void deleteRow()}
       childrenContainerStyle={{ backgroundColor: theme.background }}
     >
       <Touchable
         {...touchableProps}
+        disabled={isSwiping}
         accessibilityActions={[{ name: 'delete', label: t('history.delete') }]}
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === 'delete') void deleteRow()

@@ -15,7 +15,7 @@ const TIME_COLUMN_WIDTH = { hours24: 40, hours12: 62 }
 /** The width that the rest of the row needs beside the time column, at a font scale of 1. */
 const MIN_REMAINING_WIDTH = 320
 
-/** Null when the screen is too narrow for the column; the times then go below the title. */
+/** Null when the screen is too narrow for the column; the times then go above the title. */
 function useTimeColumnWidth(): number | null {
   const { uses24HourClock } = useLocalizer()
   const { width, fontScale } = useWindowDimensions()
@@ -41,19 +41,17 @@ export function SessionRowContent({
   const theme = useTheme()
   const hasLargeText = useHasLargeText()
   const timeColumnWidth = useTimeColumnWidth()
-  const { startTime, endTime, duration } = text
-  const timeRange = endTime === null ? startTime : `${startTime} – ${endTime}`
 
   return (
     <View style={styles.row}>
       {timeColumnWidth !== null && (
         <View style={[styles.times, { minWidth: timeColumnWidth }]}>
           <ThemedText variant="detailLabel" isTabular>
-            {startTime}
+            {text.startTime}
           </ThemedText>
-          {endTime !== null && (
+          {text.endTime !== null && (
             <ThemedText variant="detail" isTabular>
-              {endTime}
+              {text.endTime}
             </ThemedText>
           )}
         </View>
@@ -66,31 +64,26 @@ export function SessionRowContent({
         )}
       </View>
       <View style={styles.texts}>
+        {timeColumnWidth === null && (
+          <ThemedText variant="detailLabel" isMuted isTabular>
+            {text.timeRange}
+          </ThemedText>
+        )}
         <View style={hasLargeText ? styles.stackedHeader : styles.header}>
           <View style={styles.titleLine}>
             <ThemedText
               variant="label"
               numberOfLines={hasLargeText ? 2 : 1}
-              style={styles.title}
+              style={styles.titlePart}
             >
               {text.title}
             </ThemedText>
-            {timeColumnWidth !== null && (
-              <ThemedText variant="detail">{duration}</ThemedText>
-            )}
+            <ThemedText variant="detail" style={styles.titlePart}>
+              {text.duration}
+            </ThemedText>
           </View>
           <SessionTag badge={text.badge} />
         </View>
-        {timeColumnWidth === null && (
-          <View style={styles.titleLine}>
-            <ThemedText variant="detailLabel" isTabular style={styles.title}>
-              {timeRange}
-            </ThemedText>
-            <ThemedText variant="detail" style={styles.title}>
-              {duration}
-            </ThemedText>
-          </View>
-        )}
         {text.isNamedByUser && (
           <View style={styles.finding}>
             <Icon name="user-pen" size={14} />
@@ -139,6 +132,6 @@ const styles = StyleSheet.create({
     columnGap: 6,
     paddingTop: 1,
   },
-  title: { maxWidth: '100%' },
+  titlePart: { maxWidth: '100%' },
   finding: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 })
