@@ -1,5 +1,6 @@
 import { LOCK_TEST_TIMEOUT_MINUTES } from '@/features/lock/lockTest'
 import type { BrowserPhone } from '../browser/browserPhone'
+import { dropNativeRequests } from './dropNativeRequests'
 import type { Scene } from './scene'
 
 async function openLockTest({ openTab, press, t }: BrowserPhone) {
@@ -42,7 +43,7 @@ export const lockTestScenes: Scene[] = [
     name: 'lock-test-locking',
     async play(phone) {
       await openLockTest(phone)
-      await phone.device.phone.interceptor.failingCalls.add('setLock')
+      await dropNativeRequests(phone.page)
       await phone.press(phone.t('lockTest.start'))
     },
   },

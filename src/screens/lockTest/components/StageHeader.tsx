@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Emblem } from '@/components/Emblem'
 import type { IconName } from '@/components/Icon'
 import type { Tone } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { LOCK_TEST_TIMEOUT_MINUTES } from '@/features/lock/lockTest'
+import { StateHeader } from '@/screens/status/components/StateHeader'
+import { useIsTallWindow } from '@/screens/status/useIsTallWindow'
 import { useLocalizer } from '@/services/runtimeContext'
 import type { LockTestStage } from '../useLockTest'
-
-const MIN_TALL_WINDOW_HEIGHT = 760
 
 const APPEARANCES: Record<LockTestStage, { icon: IconName; tone: Tone }> = {
   intro: { icon: 'flask-conical', tone: 'primary' },
@@ -25,35 +24,18 @@ const APPEARANCES: Record<LockTestStage, { icon: IconName; tone: Tone }> = {
 
 export function StageHeader({ stage }: { stage: LockTestStage }): ReactNode {
   const { t } = useLocalizer()
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT
+  const isTall = useIsTallWindow()
   return (
-    <View style={styles.header}>
-      <Emblem {...APPEARANCES[stage]} size={isTall ? 176 : 92} />
-      <ThemedText
-        role="heading"
-        aria-live="polite"
-        variant="title"
-        isCentered
-        style={styles.title}
-      >
-        {t(`lockTest.state.${stage}.title`)}
-      </ThemedText>
+    <StateHeader
+      emblem={<Emblem {...APPEARANCES[stage]} size={isTall ? 176 : 92} />}
+      title={t(`lockTest.state.${stage}.title`)}
+      titleVariant="title"
+    >
       <ThemedText variant="paragraph" isMuted isCentered>
         {t(`lockTest.state.${stage}.description`, {
           minutes: LOCK_TEST_TIMEOUT_MINUTES,
         })}
       </ThemedText>
-    </View>
+    </StateHeader>
   )
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    paddingBottom: 4,
-  },
-  title: { alignSelf: 'stretch', marginTop: 6 },
-})

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import { RowGroup } from '@/components/Card'
 import { Emblem } from '@/components/Emblem'
 import { Row } from '@/components/Row'
 import { GAP, SCREEN_MARGIN } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { useHasLargeText } from '@/components/useHasLargeText'
+import { StateHeader } from '@/screens/status/components/StateHeader'
+import { useIsTallWindow } from '@/screens/status/useIsTallWindow'
 import { useLocalizer } from '@/services/runtimeContext'
 import {
   STEP_ICONS,
@@ -13,37 +16,35 @@ import {
 } from '../onboardingSteps'
 
 const FACTS = ['first', 'second', 'third'] as const
-const MIN_TALL_WINDOW_HEIGHT = 760
 
 export function StepPage({ step }: { step: OnboardingStep }): ReactNode {
   const { t } = useLocalizer()
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT
+  const isTall = useIsTallWindow()
+  const hasLargeText = useHasLargeText()
+  const hasRoom = isTall && !hasLargeText
   const grantedStep = useGrantedStep(step)
   const icons = STEP_ICONS[step]
   return (
     <ScrollView contentContainerStyle={styles.page}>
-      <View style={styles.introduction}>
-        <Emblem
-          icon={grantedStep ? 'check' : icons.emblem}
-          tone={grantedStep ? 'success' : 'primary'}
-          size={isTall ? 216 : 104}
-        />
-        <ThemedText
-          role="heading"
-          aria-live="polite"
-          variant={isTall ? 'display' : 'title'}
-          maxFontSizeMultiplier={1.5}
-          isCentered
-          style={styles.title}
-        >
-          {grantedStep
+      <StateHeader
+        emblem={
+          <Emblem
+            icon={grantedStep ? 'check' : icons.emblem}
+            tone={grantedStep ? 'success' : 'primary'}
+            size={hasRoom ? 216 : 104}
+          />
+        }
+        title={
+          grantedStep
             ? t(`onboarding.granted.${grantedStep}`)
-            : t(`onboarding.steps.${step}.title`)}
-        </ThemedText>
+            : t(`onboarding.steps.${step}.title`)
+        }
+        titleVariant={hasRoom ? 'display' : 'title'}
+      >
         <ThemedText variant="paragraph" isMuted isCentered>
           {t(`onboarding.steps.${step}.description`)}
         </ThemedText>
-      </View>
+      </StateHeader>
       <RowGroup>
         {FACTS.map((fact) => (
           <Row
@@ -64,11 +65,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: GAP,
   },
-  introduction: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 8,
-  },
-  title: { alignSelf: 'stretch', marginTop: 8 },
 })

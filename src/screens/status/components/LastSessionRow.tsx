@@ -12,7 +12,12 @@ export function LastSessionRow(): ReactNode {
   const { t, formatDayAndTime, formatSeconds } = useLocalizer()
   const navigation = useNavigation()
   const { epochMs } = useCurrentMoment(MINUTE_MS)
-  const session = useHistory().sessionPages.at(-1)?.at(-1)
+  const { sessionPages } = useHistory()
+  // Deleting sessions can leave a page empty.
+  const session = sessionPages
+    .filter((page) => page.length > 0)
+    .at(-1)
+    ?.at(-1)
   const hasOpenSession = useGuardStore(
     ({ openRecordings }) => openRecordings.length > 0
   )

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/components/Button'
-import { useHasLargeText } from '@/components/useHasLargeText'
 import { useMicrophonePermissionGate } from '@/components/useMicrophonePermissionGate'
 import {
   useCommands,
@@ -13,6 +12,9 @@ import { useIsMicrophoneRefused } from '../useIsMicrophoneRefused'
 import { AllowSheet } from './AllowSheet'
 import { SystemToggleLink } from './SystemToggleLink'
 
+/** Fits the longest title at the default font size. Two buttons that do not fit side by side stack. */
+const MIN_BUTTON_WIDTH = 132
+
 /** The buttons follow what the user asked for (`lock.mode`), never the badge. */
 export function LockActions(): ReactNode {
   const { t } = useLocalizer()
@@ -21,7 +23,7 @@ export function LockActions(): ReactNode {
   const { runWithPermission, permissionSheet } = useMicrophonePermissionGate()
   const mode = useGuardStore(({ lock }) => lock.mode)
   const isRefused = useIsMicrophoneRefused()
-  const hasLargeText = useHasLargeText()
+  const { fontScale } = useWindowDimensions()
   const [isAllowSheetOpen, setIsAllowSheetOpen] = useState(false)
   // A schedule or a notification action can end the lock under the open sheet.
   if (isAllowSheetOpen && mode !== 'locked') setIsAllowSheetOpen(false)
@@ -31,7 +33,10 @@ export function LockActions(): ReactNode {
     void command()
   }
 
-  const buttonStyle = !hasLargeText && styles.sharedWidth
+  const buttonStyle = [
+    styles.button,
+    { flexBasis: MIN_BUTTON_WIDTH * fontScale },
+  ]
   const lockButton = (
     <Button
       title={t('status.action.lock')}
@@ -63,7 +68,7 @@ export function LockActions(): ReactNode {
 
   return (
     <View style={styles.actions}>
-      <View style={[styles.buttons, !hasLargeText && styles.buttonRow]}>
+      <View style={styles.buttons}>
         {mode === 'locked' ? unlockButton : lockButton}
         {mode === 'temp' ? unlockButton : allowButton}
       </View>
@@ -79,7 +84,6 @@ export function LockActions(): ReactNode {
 
 const styles = StyleSheet.create({
   actions: { gap: 4 },
-  buttons: { gap: 8 },
-  buttonRow: { flexDirection: 'row' },
-  sharedWidth: { flex: 1, paddingHorizontal: 4 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
 })

@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/components/Button'
 import type { IconName } from '@/components/Icon'
 import type { Tone } from '@/components/theme'
-import { ThemedText } from '@/components/ThemedText'
+import { useHasLargeText } from '@/components/useHasLargeText'
 import {
   useCommands,
   useGuardStore,
   useLocalizer,
 } from '@/services/runtimeContext'
 import type { StatusBadge } from '@/types/lock'
+import { useIsTallWindow } from '../useIsTallWindow'
 import { AllowanceCountdown } from './AllowanceCountdown'
+import { StateHeader } from './StateHeader'
 import { StatusDescription } from './StatusDescription'
 import { StatusEmblem } from './StatusEmblem'
-
-const MIN_TALL_WINDOW_HEIGHT = 760
 
 const APPEARANCES: Record<
   StatusBadge | 'lockNotHeld',
@@ -28,33 +27,29 @@ const APPEARANCES: Record<
   guardOff: { icon: 'shield-off', tone: 'neutral' },
 }
 
-/** The badge and its explanation. It takes the height that the cards leave free. */
+/** The badge and its explanation. */
 export function StatusHeader(): ReactNode {
   const { t } = useLocalizer()
   const { refresh } = useCommands()
-  const { height } = useWindowDimensions()
+  const isTall = useIsTallWindow()
+  const hasLargeText = useHasLargeText()
   const badge = useGuardStore((snapshot) => snapshot.badge)
   const mode = useGuardStore(({ lock }) => lock.mode)
   const isGuardEnabled = useGuardStore(({ settings }) => settings.guardEnabled)
   const isLockNotHeld = badge === 'idle' && mode === 'locked'
 
   return (
-    <View style={styles.header}>
-      <StatusEmblem
-        {...APPEARANCES[isLockNotHeld ? 'lockNotHeld' : badge]}
-        size={height >= MIN_TALL_WINDOW_HEIGHT ? 148 : 92}
-        isPulsing={badge === 'inUse'}
-      />
-      <ThemedText
-        role="heading"
-        aria-live="polite"
-        variant="display"
-        maxFontSizeMultiplier={1.5}
-        isCentered
-        style={styles.title}
-      >
-        {t(`status.badge.${badge}`)}
-      </ThemedText>
+    <StateHeader
+      emblem={
+        <StatusEmblem
+          {...APPEARANCES[isLockNotHeld ? 'lockNotHeld' : badge]}
+          size={isTall ? 156 : 92}
+          isPulsing={badge === 'inUse'}
+        />
+      }
+      title={t(`status.badge.${badge}`)}
+      titleVariant={hasLargeText ? 'title' : 'display'}
+    >
       {badge !== 'temporarilyAllowed' && <StatusDescription badge={badge} />}
       {mode === 'temp' && <AllowanceCountdown />}
       {badge === 'guardOff' && isGuardEnabled && (
@@ -64,17 +59,6 @@ export function StatusHeader(): ReactNode {
           onPress={() => void refresh()}
         />
       )}
-    </View>
+    </StateHeader>
   )
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    paddingBottom: 4,
-  },
-  title: { alignSelf: 'stretch', marginTop: 6 },
-})

@@ -23,6 +23,24 @@ const LAYERS: readonly { kind: SpanKind; minLengthMs: number }[] = [
   { kind: 'used', minLengthMs: MIN_VISIBLE_MS },
 ]
 
+/** A tone's accent over its surface. */
+const TINTS = {
+  watched: { tone: 'success', accentOpacity: 0.12 },
+  locked: { tone: 'primary', accentOpacity: 0.3 },
+  blocked: { tone: 'primary', accentOpacity: 1 },
+  used: { tone: 'danger', accentOpacity: 1 },
+} as const
+
+const LEGEND_ORDER: readonly SpanKind[] = [
+  'used',
+  'blocked',
+  'locked',
+  'watched',
+  'gap',
+]
+/** More entries than this do not fit on one line, and form columns. */
+const MAX_INLINE_ENTRY_COUNT = 4
+
 type FillKind = SpanKind | 'noData'
 
 /** Fills its parent. Every fill is opaque, so a layer hides those below it. */
@@ -46,16 +64,19 @@ function SpanFill({ kind }: { kind: FillKind }): ReactNode {
       </Svg>
     )
   }
-  const { backgroundColor, opacity } = {
-    noData: { backgroundColor: theme.border, opacity: 0.7 },
-    watched: { backgroundColor: theme.success.accent, opacity: 0.24 },
-    locked: { backgroundColor: theme.primary.accent, opacity: 0.42 },
-    blocked: { backgroundColor: theme.primary.accent, opacity: 1 },
-    used: { backgroundColor: theme.danger.accent, opacity: 1 },
-  }[kind]
+  if (kind === 'noData') {
+    return <View style={[styles.fill, { backgroundColor: theme.border }]} />
+  }
+  const { tone, accentOpacity } = TINTS[kind]
+  const { accent, surface } = theme[tone]
   return (
-    <View style={[styles.fill, { backgroundColor: theme.card }]}>
-      <View style={[styles.fill, { backgroundColor, opacity }]} />
+    <View style={[styles.fill, { backgroundColor: surface }]}>
+      <View
+        style={[
+          styles.fill,
+          { backgroundColor: accent, opacity: accentOpacity },
+        ]}
+      />
     </View>
   )
 }
@@ -94,14 +115,15 @@ export function TimelineStrip({ timeline }: TimelineProps): ReactNode {
 /** Names only what the strip shows. */
 export function TimelineLegend({ timeline }: TimelineProps): ReactNode {
   const { t } = useLocalizer()
-  const kinds: FillKind[] = LAYERS.map(({ kind }) => kind)
-    .filter((kind) => timeline && timeline.spans[kind].length > 0)
-    .reverse()
+  const kinds: FillKind[] = LEGEND_ORDER.filter(
+    (kind) => timeline && timeline.spans[kind].length > 0
+  )
   if (timeline?.hasTimeWithoutData) kinds.push('noData')
+  const hasColumns = kinds.length > MAX_INLINE_ENTRY_COUNT
   return (
     <View style={styles.legend}>
       {kinds.map((kind) => (
-        <View key={kind} style={styles.entry}>
+        <View key={kind} style={[styles.entry, hasColumns && styles.column]}>
           <View style={styles.swatch}>
             <SpanFill kind={kind} />
           </View>
@@ -126,5 +148,6 @@ const styles = StyleSheet.create({
     rowGap: 4,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  column: { minWidth: '30%' },
   swatch: { width: 10, height: 10, borderRadius: 3, overflow: 'hidden' },
 })
