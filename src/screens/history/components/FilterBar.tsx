@@ -88,7 +88,7 @@ export function FilterBar({
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     paddingVertical: 4,
     paddingRight: 4,
   },
