@@ -40,6 +40,8 @@ export interface GuardSnapshot {
   openRecordings: readonly OpenRecording[]
   /** The current watched interval or gap, and the current locked interval. */
   openIntervals: readonly MonitoringInterval[]
+  /** Sessions before this time have been purged, even where an interval reaches further back. */
+  purgeCutoff: string | null
   /** The latest gap that Android caused, until the user dismisses it. */
   guardInterruption: ClosedInterval | null
   /** The result so far of the running lock test; null when none runs. */
@@ -94,6 +96,7 @@ export function createStores(localizer: Localizer): RuntimeStores {
       microphonePermission: 'unrequested',
       openRecordings: [],
       openIntervals: [],
+      purgeCutoff: null,
       guardInterruption: null,
       lockTestResult: null,
       faults: [],

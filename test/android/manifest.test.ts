@@ -20,7 +20,7 @@ test('the requested permissions are exactly the documented ones', () => {
   const permissions = listElements(manifest, 'uses-permission')
     .filter((permission) => permission['tools:node'] !== 'remove')
     .map((permission) => permission['android:name'].split('.').at(-1))
-  const documentedPermissions = readProjectFile('docs/android.md').match(
+  const documentedPermissions = readProjectFile('docs/privacy.md').match(
     /(?<=^\| `)[A-Z_]+(?=`)/gm
   )
 

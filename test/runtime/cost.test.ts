@@ -99,7 +99,7 @@ describe('an idle day with Guard on', () => {
     await device.advanceTime(DAY_SECONDS)
 
     expect(listWrites(calls).map(Object.keys)).toEqual([
-      ['queueCursor', 'clockReference'],
+      ['queueCursor', 'clockReference', 'purgeCutoff'],
     ])
   })
 

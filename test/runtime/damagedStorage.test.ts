@@ -51,6 +51,7 @@ describe.each([
   'unlockSummary',
   'queueCursor',
   'clockReference',
+  'purgeCutoff',
   'usageFlags',
   'intervals.0',
 ])('the key %s', (key) => {

@@ -75,6 +75,21 @@ describe('figures', () => {
     ).toBeVisible()
   })
 
+  it('presents purged days as not watched after retention was lengthened', async () => {
+    const device = await createDevice({
+      sessions: [],
+      settings: { retentionDays: 7 },
+    })
+    await device.advanceTime(40 * 86_400)
+    await device.commands.updateSettings({ retentionDays: 30 })
+
+    await openDetails(device)
+
+    expect(
+      screen.getByRole('img', { name: /Days not watched: 22/ })
+    ).toBeVisible()
+  })
+
   it('does not present a count of 0 as proof when names are not reported', async () => {
     const device = await createDevice({ reportsPackages: false, sessions: [] })
     await device.record(10, RECORDER)

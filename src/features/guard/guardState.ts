@@ -32,6 +32,8 @@ export interface GuardState {
   unlockSummary: UnlockSummary | null
   queueCursor: QueueCursor
   clockReference: ClockReference | null
+  /** The latest cutoff of any purge; a longer retention does not bring earlier sessions back. */
+  purgeCutoff: string | null
   usageFlags: UsageFlags
   /** Never stored, so a process death ends the test. */
   lockTest: LockTest | null
@@ -53,6 +55,7 @@ export const INITIAL_GUARD_STATE: GuardState = {
   unlockSummary: null,
   queueCursor: { queueId: '', lastSequence: 0 },
   clockReference: null,
+  purgeCutoff: null,
   usageFlags: { hasScannedApps: false, microphoneRefusal: null },
   lockTest: null,
 }

@@ -33,6 +33,21 @@ export function closeInterval(
     : null
 }
 
+/** Removes the time before `cutoff`, whose sessions are gone and which would otherwise look quiet. */
+export function clipIntervals(
+  intervals: readonly MonitoringInterval[],
+  cutoff: string | null
+): readonly MonitoringInterval[] {
+  if (cutoff === null) return intervals
+  return intervals
+    .filter(({ endedAt }) => endedAt === null || endedAt > cutoff)
+    .map((interval) =>
+      interval.startedAt < cutoff
+        ? { ...interval, startedAt: cutoff }
+        : interval
+    )
+}
+
 export function moveIntervalStart(
   interval: MonitoringInterval,
   offsetMs: number

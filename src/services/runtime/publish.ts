@@ -41,6 +41,7 @@ export function publishState(
       previous.openIntervals,
       listOpenIntervals(state.monitoring, isServiceRunning, now.bootCount)
     ),
+    purgeCutoff: state.purgeCutoff,
     guardInterruption: state.monitoring.interruption,
     lockTestResult: getLockTestResult(state),
   }))

@@ -21,13 +21,15 @@ export async function purgeExpiredRecords(
   await repository.sessions.purge(range)
   await repository.intervals.purge(range)
 
-  const { monitoring } = state
+  const { monitoring, purgeCutoff } = state
   const isInterruptionExpired =
     monitoring.interruption !== null &&
     monitoring.interruption.endedAt < range.cutoff
   return {
     ...state,
     clockReference,
+    purgeCutoff:
+      range.cutoff > (purgeCutoff ?? '') ? range.cutoff : purgeCutoff,
     apps: mapLastSeenTimes(state.apps, ({ lastSeenAt }) =>
       lastSeenAt !== null && lastSeenAt < range.cutoff ? null : lastSeenAt
     ),

@@ -14,6 +14,7 @@ import {
 } from '@/types/guardRecords'
 import { lockStateSchema } from '@/types/lock'
 import { openRecordingSchema } from '@/types/session'
+import { isoTimeSchema } from '@/types/time'
 import { decodeRecords, encodeRecords, validateRecords } from './recordCodec'
 import { fromSettingsRecords, toSettingsRecords } from './settingsRecord'
 
@@ -73,6 +74,7 @@ const STATE_KEYS: readonly StateKey[] = [
   defineSingleRecordKey('unlockSummary', unlockSummarySchema),
   defineSingleRecordKey('queueCursor', queueCursorSchema),
   defineSingleRecordKey('clockReference', clockReferenceSchema),
+  defineSingleRecordKey('purgeCutoff', isoTimeSchema),
   defineSingleRecordKey('usageFlags', usageFlagsSchema),
 ]
 

@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- docs/android.md gives the reason for each permission and each change to a library's entries. -->
+<!-- docs/privacy.md gives the reason for each permission, and docs/android.md for each change to a library's entries. -->
 <manifest xmlns:android="http://schemas.android.com/apk/res/android"
     xmlns:tools="http://schemas.android.com/tools">
 

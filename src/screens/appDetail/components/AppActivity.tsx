@@ -9,6 +9,7 @@ import {
   getPeriodCoverage,
   listPeriodDays,
 } from '@/features/apps/appStatistics'
+import { clipIntervals } from '@/features/monitoring/interval'
 import {
   useCommands,
   useGuardStore,
@@ -34,6 +35,7 @@ function LoadedActivity({
   const retentionDays = useGuardStore(({ settings }) => settings.retentionDays)
   const openRecordings = useGuardStore((snapshot) => snapshot.openRecordings)
   const openIntervals = useGuardStore((snapshot) => snapshot.openIntervals)
+  const purgeCutoff = useGuardStore((snapshot) => snapshot.purgeCutoff)
   const nowMs = useCurrentMoment(MINUTE_MS).epochMs
   const todayStartMs = startOfDay(nowMs).getTime()
 
@@ -46,7 +48,7 @@ function LoadedActivity({
     return getAppStatistics(packageName, [...sessionPages, openSessions], days)
   }, [packageName, sessionPages, openRecordings, days])
   const coverage = getPeriodCoverage(
-    [...intervalPages, openIntervals].flat(),
+    clipIntervals([...intervalPages, openIntervals].flat(), purgeCutoff),
     days,
     nowMs
   )
