@@ -185,7 +185,7 @@ describe('last 24 hours', () => {
 
     expect(
       screen.getByLabelText(
-        'Last 24 hours. Microphone used 1 time: 2 min. 1 recording blocked. Watched for 12 min. Locked for 10 min. Not watched for 1 h. Opens History.'
+        'Microphone used 1 time: 2 min. 1 recording blocked. Watched for 12 min. Locked for 10 min. Not watched for 1 h. Opens History.'
       )
     ).toBeVisible()
   })
@@ -204,7 +204,7 @@ describe('last 24 hours', () => {
   it('opens History', async () => {
     const { press } = await renderStatus()
 
-    await press(/^Last 24 hours\./)
+    await press('Last 24 hours')
 
     expect(screen.getByRole('tab', { name: 'History' })).toBeSelected()
   })

@@ -69,7 +69,7 @@ describe('allowance', () => {
     const { press } = await renderLocked()
 
     await press('Allow for…')
-    await press('15 minutes')
+    await press('15')
 
     expect(screen.getByText('Locks again in 15:00, at 09:15.')).toBeVisible()
   })

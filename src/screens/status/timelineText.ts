@@ -40,7 +40,6 @@ export function describeTimeline(
       duration: formatCoarseDuration(localizer, sumSpanMs(spans[kind])),
     })
   return [
-    `${t('status.timeline.title')}.`,
     usedCount === 0
       ? t('status.timeline.spoken.unused')
       : t('status.timeline.spoken.used', {

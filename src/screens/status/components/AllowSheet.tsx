@@ -31,7 +31,6 @@ function DurationButton({
   const color = isDefault ? accent : undefined
   return (
     <Touchable
-      aria-label={t('status.allowSheet.minutes', { count: minutes })}
       onPress={onPress}
       style={[
         styles.duration,

@@ -53,11 +53,6 @@ export function TimelineCard(): ReactNode {
   }
   return (
     <Touchable
-      aria-label={
-        timeline
-          ? describeTimeline(localizer, timeline)
-          : t('status.timeline.loading')
-      }
       aria-busy={timeline === null}
       onPress={() => navigation.navigate('Tabs', { screen: 'History' })}
       style={[styles.card, { backgroundColor: theme.card }]}
@@ -70,11 +65,22 @@ export function TimelineCard(): ReactNode {
             : t('common.loading')}
         </ThemedText>
       </View>
-      <View style={styles.chart}>
-        <TimelineStrip timeline={timeline} />
-        <TimelineAxis nowMs={epochMs} />
+      <View
+        role="img"
+        aria-label={
+          timeline
+            ? describeTimeline(localizer, timeline)
+            : t('status.timeline.loading')
+        }
+      >
+        <View aria-hidden style={styles.figure}>
+          <View style={styles.chart}>
+            <TimelineStrip timeline={timeline} />
+            <TimelineAxis nowMs={epochMs} />
+          </View>
+          <TimelineLegend timeline={timeline} />
+        </View>
       </View>
-      <TimelineLegend timeline={timeline} />
     </Touchable>
   )
 }
@@ -88,5 +94,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
   },
+  figure: { gap: 10 },
   chart: { gap: 4 },
 })
