@@ -24,6 +24,9 @@
       * {
         scrollbar-width: none;
       }
+      input:focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>

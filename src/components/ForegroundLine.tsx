@@ -9,10 +9,10 @@ export function ForegroundLine({ label }: { label: string }): ReactNode {
   return (
     <View style={styles.line}>
       <ThemedText variant="detail" numberOfLines={1} style={styles.part}>
-        {label}
+        {label} ·
       </ThemedText>
       <ThemedText variant="detail" style={styles.part}>
-        · {t('common.foregroundNotConfirmed')}
+        {t('common.foregroundNotConfirmed')}
       </ThemedText>
     </View>
   )

@@ -68,7 +68,7 @@ function SheetPanel({
       {hasOwnScrolling ? (
         <View style={[styles.content, styles.fullHeight]}>{content}</View>
       ) : (
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           {content}
         </ScrollView>
       )}

@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     minWidth: MIN_TARGET_SIZE,
     overflow: 'hidden',
   },
-  pressed: { opacity: 0.85 },
+  pressed: { opacity: 0.9 },
 })

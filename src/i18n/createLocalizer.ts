@@ -65,6 +65,18 @@ function formatSecondCount(t: TFunction, totalSeconds: number): string {
   return t('time.seconds', { seconds })
 }
 
+/** An i18next lookup is slow on Hermes, and a text with no options never changes. */
+function cacheConstantTexts(t: TFunction): TFunction {
+  const translate = t as (key: string, options?: object) => string
+  const textsByKey = new Map<string, string>()
+  return ((key: string, options?: object) => {
+    if (options) return translate(key, options)
+    const text = textsByKey.get(key) ?? translate(key)
+    textsByKey.set(key, text)
+    return text
+  }) as TFunction
+}
+
 export function createLocalizer({
   languageCodes,
   uses24HourClock,
@@ -78,7 +90,7 @@ export function createLocalizer({
     resources: { [language]: { translation } },
     interpolation: { escapeValue: false },
   })
-  const t = instance.getFixedT(language)
+  const t = cacheConstantTexts(instance.getFixedT(language))
 
   const formatTime = (time: TimeValue): string =>
     format(time, uses24HourClock ? 'HH:mm' : 'h:mm a', { locale })

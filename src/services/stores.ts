@@ -16,10 +16,11 @@ import { DEFAULT_SETTINGS, type Settings } from '@/types/settings'
 
 /**
  * A failure that affects the user. The runtime retries the first three at each
- * input and clears them on success. `command` means that the user's last action
+ * input and `systemStatus` at each resume, and clears them on success. `command` means that the user's last action
  * did not happen; the next command clears it.
  */
-export type Fault = 'storageWrite' | 'notification' | 'guardControl' | 'command'
+export type Fault =
+  'storageWrite' | 'notification' | 'guardControl' | 'systemStatus' | 'command'
 
 export interface GuardSnapshot {
   /** The fields below are placeholders until this is `ready`. */

@@ -83,7 +83,10 @@ export function setUpBrowser() {
       device: createRemoteObject(page, ['device']) as TestDevice,
       t,
       press,
-      openTab: (tab) => press(t(`common.tabs.${tab}`), 'tab'),
+      async openTab(tab) {
+        await press(t(`common.tabs.${tab}`), 'tab')
+        await waitForAnimations(page)
+      },
     }
   }
 

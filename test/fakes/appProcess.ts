@@ -56,7 +56,7 @@ export class AppProcess {
   /** Runs `task` after the bridge call that posted it has returned. */
   runOnMainThread(task: () => void): void {
     void this.nativeWork.enqueue(async () => {
-      if (this.isAlive) task()
+      if (this.isAlive && !this.phone.ignoresRequests) task()
     })
   }
 

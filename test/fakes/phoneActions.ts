@@ -190,6 +190,10 @@ export function createPhoneActions(phone: SimulatedPhone) {
       reportSnapshot()
     },
 
+    setIgnoresRequests(ignoresRequests: boolean): void {
+      phone.ignoresRequests = ignoresRequests
+    },
+
     /** Taps the notification, or its button with the title `buttonTitle`. */
     pressNotification(id: string, buttonTitle?: string): void {
       const notification = drawer.visibleNotifications.get(id)

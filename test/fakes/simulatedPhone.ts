@@ -31,6 +31,8 @@ export class SimulatedPhone {
   process: AppProcess | null = null
   /** While true, events wait in the queue, as before JavaScript has started. */
   isDispatchPaused = false
+  /** While true, service and lock requests are accepted and have no effect, which keeps a transient state. */
+  ignoresRequests = false
   firedAlarmCount = 0
   processCount = 0
   private readonly processListeners = new Set<() => void>()

@@ -1,6 +1,5 @@
 import { LOCK_TEST_TIMEOUT_MINUTES } from '@/features/lock/lockTest'
 import type { BrowserPhone } from '../browser/browserPhone'
-import { dropNativeRequests } from './dropNativeRequests'
 import type { Scene } from './scene'
 
 async function openLockTest({ openTab, press, t }: BrowserPhone) {
@@ -43,7 +42,7 @@ export const lockTestScenes: Scene[] = [
     name: 'lock-test-locking',
     async play(phone) {
       await openLockTest(phone)
-      await dropNativeRequests(phone.page)
+      await phone.device.setIgnoresRequests(true)
       await phone.press(phone.t('lockTest.start'))
     },
   },

@@ -59,6 +59,6 @@ it('does not confirm a check that failed', async () => {
 
   await press('Check again')
 
-  expect(screen.getByText('That did not work')).toBeVisible()
+  expect(screen.getByText('Android’s settings could not be read')).toBeVisible()
   expect(screen.queryByText(/^Checked at/)).toBeNull()
 })

@@ -24,7 +24,7 @@ describe('rows', () => {
 
     expect(
       screen.getByRole('button', { name: /, Unknown app,/ })
-    ).toHaveTextContent(/Unknown app.*Recorder· foreground, not confirmed/)
+    ).toHaveTextContent(/Unknown app.*Recorder ·foreground, not confirmed/)
   })
 
   it('lists a session once it has closed', async () => {

@@ -1,8 +1,4 @@
-import {
-  createTestDevice,
-  type TestDevice,
-  type TestDeviceOptions,
-} from '../createTestDevice'
+import { createTestDevice, type TestDeviceOptions } from '../createTestDevice'
 import { MESSENGER, RECORDER } from '../sampleApps'
 import { renderApp } from './renderApp'
 
@@ -10,13 +6,6 @@ import { renderApp } from './renderApp'
 export function createStatusDevice(options: TestDeviceOptions = {}) {
   const apps = [RECORDER, MESSENGER]
   return createTestDevice({ now: '2027-03-01T09:00:00', apps, ...options })
-}
-
-/** Android accepts each service and lock request, and does not act on it. Returns the function that ends this. */
-export function dropNativeRequests(device: TestDevice) {
-  const spy = jest.spyOn(device.phone.process, 'runOnMainThread')
-  spy.mockImplementation(() => {})
-  return () => spy.mockRestore()
 }
 
 export async function renderStatus(options?: TestDeviceOptions) {

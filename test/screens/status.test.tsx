@@ -2,11 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { createClosedSession } from '../fakes/sessionRecords'
 import { RECORDER } from '../sampleApps'
 import { renderApp } from './renderApp'
-import {
-  createStatusDevice,
-  dropNativeRequests,
-  renderStatus,
-} from './renderStatus'
+import { createStatusDevice, renderStatus } from './renderStatus'
 
 const getBadge = (name) => screen.getByRole('heading', { name })
 
@@ -26,7 +22,7 @@ describe('badge and sessions', () => {
 
     expect(
       screen.getByRole('button', { name: 'Unknown app' })
-    ).toHaveTextContent(/Started 09:00.*Recorder· foreground, not confirmed/)
+    ).toHaveTextContent(/Started 09:00.*Recorder ·foreground, not confirmed/)
   })
 
   it('lists each of two overlapping recordings', async () => {
@@ -93,10 +89,10 @@ describe('Guard', () => {
     const { device, press } = await renderStatus({
       settings: { guardEnabled: false },
     })
-    const restoreNativeRequests = dropNativeRequests(device)
+    await device.setIgnoresRequests(true)
     await press('Guard', 'switch')
     expect(screen.getByText(/Waiting for Android/)).toBeVisible()
-    restoreNativeRequests()
+    await device.setIgnoresRequests(false)
 
     await press('Try again')
 

@@ -1,10 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { renderApp } from './renderApp'
-import {
-  createStatusDevice,
-  dropNativeRequests,
-  renderStatus,
-} from './renderStatus'
+import { createStatusDevice, renderStatus } from './renderStatus'
 
 const REFUSAL_MESSAGE = 'Lock needs microphone permission; nothing is recorded.'
 
@@ -107,7 +103,7 @@ describe('allowance', () => {
 describe('lock problems', () => {
   it('says Locking until Android answers', async () => {
     const { device, press } = await renderStatus()
-    dropNativeRequests(device)
+    await device.setIgnoresRequests(true)
 
     await press('Lock now')
 

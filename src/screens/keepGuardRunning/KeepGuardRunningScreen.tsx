@@ -21,11 +21,12 @@ import { ManufacturerSection } from './components/ManufacturerSection'
 
 export function KeepGuardRunningScreen(): ReactNode {
   const { t } = useLocalizer()
-  const { refresh, updateSettings } = useCommands()
+  const { updateSettings } = useCommands()
   const systemStatus = useSystemStore((snapshot) => snapshot.systemStatus)
   const startAtBoot = useGuardStore(({ settings }) => settings.startAtBoot)
   const isGuardOff = useGuardStore(({ badge }) => badge === 'guardOff')
 
+  // The fault banner above the screen offers Try again.
   if (systemStatus === null) {
     return (
       <DetailScreen title={t('keepRunning.title')}>
@@ -34,10 +35,6 @@ export function KeepGuardRunningScreen(): ReactNode {
           tone="warning"
           title={t('keepRunning.unreadable.title')}
           description={t('keepRunning.unreadable.description')}
-          action={{
-            title: t('common.tryAgain'),
-            onPress: () => void refresh(),
-          }}
         />
       </DetailScreen>
     )

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useMemo } from 'react'
 import { useHistory } from '@/components/useHistory'
 import { findSession } from '@/features/history/sessionDetail'
 import { useGuardStore } from '@/services/runtimeContext'
@@ -17,26 +17,13 @@ export type SessionLookup =
 /** Finds an open or a closed session, and follows it when it closes. */
 export function useSession(sessionId: string): SessionLookup {
   const { loadStatus, sessionPages } = useHistory()
-  const isServiceRunning = useGuardStore(
-    ({ guardStatus }) => guardStatus?.isServiceRunning ?? false
-  )
-  const recording = useGuardStore(({ openRecordings }) =>
+  const openRecording = useGuardStore(({ openRecordings }) =>
     openRecordings.find(({ session }) => session.id === sessionId)
   )
   const closedSession = useMemo(
     () => findSession(sessionPages, sessionId),
     [sessionPages, sessionId]
   )
-
-  // A session leaves `openRecordings` one storage write before it enters `sessionPages`.
-  const [previousRecording, setPreviousRecording] = useState(recording)
-  const isClosing =
-    previousRecording?.session.id === sessionId &&
-    closedSession === null &&
-    isServiceRunning &&
-    loadStatus !== 'failed'
-  const openRecording = recording ?? (isClosing ? previousRecording : undefined)
-  if (openRecording !== previousRecording) setPreviousRecording(openRecording)
 
   if (closedSession) {
     return { status: 'found', session: closedSession, openSince: null }

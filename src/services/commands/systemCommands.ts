@@ -1,6 +1,10 @@
 import { foregroundReportSchema, systemStatusSchema } from '@/types/bridge'
-import { runAll } from '@/utils/runAll'
 import type { DeviceSync } from '../runtime/deviceSync'
+import {
+  runLoggingFailure,
+  runReportingFault,
+  setFault,
+} from '../runtime/faults'
 import type { GuardCommands } from '../runtimeTypes'
 import { runCommand, type CommandContext } from './commandContext'
 
@@ -28,11 +32,15 @@ export function createSystemCommands(
     stores.system.setState({ systemStatus: { ...status, hasUsageAccess } })
   }
 
-  function refresh(): Promise<void> {
+  /** Each step reports its own failure. */
+  async function refresh(): Promise<void> {
+    setFault(context, 'command', false)
     deviceSync.requestServiceStart()
     // The user may have allowed notifications, or swiped this one away.
     deviceSync.invalidateGuardNotification()
-    return runAll([processInput, readSystemStatus, scanApps])
+    await runLoggingFailure(context, 'Refresh', processInput)
+    await runReportingFault(context, 'systemStatus', readSystemStatus)
+    await scanApps()
   }
 
   async function requestNotificationPermission(): Promise<boolean> {
@@ -42,7 +50,7 @@ export function createSystemCommands(
   }
 
   return {
-    refresh: () => context.taskQueue.track(runCommand(context, refresh)),
+    refresh: () => context.taskQueue.track(refresh()),
     scanApps,
     requestNotificationPermission: async () =>
       (await runCommand(context, requestNotificationPermission)) ?? false,

@@ -11,6 +11,7 @@ export interface NotificationOutbox {
   cancel(id: string): void
   /** Cancels every posted and pending alert. */
   cancelAlerts(): void
+  hasPendingCalls(): boolean
   /** Tries every pending call, then rejects when any failed; those stay pending. */
   flush(): Promise<void>
 }
@@ -52,6 +53,7 @@ export function createNotificationOutbox(
       }
       pendingCalls.set(ALL_ALERTS_ID, null)
     },
+    hasPendingCalls: () => pendingCalls.size > 0,
     flush: () =>
       runAll(
         [...pendingCalls].map(([id, notification]) => async () => {

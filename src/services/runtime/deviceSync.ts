@@ -2,6 +2,7 @@ import { getNextTimeRuleDeadline } from '@/features/guard/evaluateTime'
 import { getEffectiveLock, type GuardState } from '@/features/guard/guardState'
 import type { GuardStatus } from '@/types/bridge'
 import { GUARD_NOTIFICATION_ID } from '@/types/notification'
+import type { Settings } from '@/types/settings'
 import { runAll } from '@/utils/runAll'
 import { createGuardNotification } from '../notifications/guardContent'
 import { runReportingFault } from './faults'
@@ -25,6 +26,8 @@ export function createDeviceSync(resources: RuntimeResources): DeviceSync {
   const { platform, stores, outbox } = resources
   const { bridge } = platform
   let isServiceStartPending = false
+  /** The settings whose start flags Kotlin has. */
+  let copiedSettings: Settings | null = null
   /** The guard notification's content as JSON; undefined when it is not known. */
   let postedContent: string | undefined
 
@@ -35,6 +38,12 @@ export function createDeviceSync(resources: RuntimeResources): DeviceSync {
     if (isGuardEnabled && isServiceStartPending) await bridge.startGuard()
     if (!isGuardEnabled && status.isServiceRunning) await bridge.stopGuard()
     isServiceStartPending = false
+  }
+
+  async function copyStartFlags(settings: Settings): Promise<void> {
+    if (settings === copiedSettings) return
+    await bridge.setStartFlags(settings.guardEnabled, settings.startAtBoot)
+    copiedSettings = settings
   }
 
   function postGuardNotification(state: GuardState, status: GuardStatus): void {
@@ -55,7 +64,6 @@ export function createDeviceSync(resources: RuntimeResources): DeviceSync {
       postedContent = undefined
     },
     async synchronize(state, status, purgeDeadline) {
-      const { guardEnabled, startAtBoot } = state.settings
       const deadline = Math.min(
         getNextTimeRuleDeadline(state, status.now),
         purgeDeadline
@@ -67,9 +75,9 @@ export function createDeviceSync(resources: RuntimeResources): DeviceSync {
             await bridge.setLock(getEffectiveLock(state).mode === 'locked')
             isLockRequestSent = true
           },
-          () => synchronizeService(guardEnabled, status),
+          () => synchronizeService(state.settings.guardEnabled, status),
           () => bridge.setDeadline(deadline),
-          () => bridge.setStartFlags(guardEnabled, startAtBoot),
+          () => copyStartFlags(state.settings),
         ])
       )
       const resultingStatus: GuardStatus =

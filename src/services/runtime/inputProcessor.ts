@@ -59,6 +59,7 @@ export function createInputProcessor(targets: EffectTargets): ProcessInput {
   }
 
   async function flushNotifications(): Promise<void> {
+    if (!outbox.hasPendingCalls()) return
     await runReportingFault(targets, 'notification', () => outbox.flush())
   }
 
@@ -132,12 +133,12 @@ export function createInputProcessor(targets: EffectTargets): ProcessInput {
       reportedStatus,
       purgeDeadline
     )
-    publishState(targets, state, status)
     await flushNotifications()
     await purgeIfDue(status.now)
     await commitAndAcknowledge()
-    publishState(targets, state, status)
+    // In this order, a session that closes is always in one of the stores.
     publishHistory(targets)
+    publishState(targets, state, status)
   }
 
   function reportUnreadableQueue(error: unknown): never {

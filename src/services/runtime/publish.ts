@@ -49,17 +49,10 @@ export function publishState(
 
 /** Does nothing until a screen has asked for the history. */
 export function publishHistory({ stores, repository }: RuntimeResources): void {
-  const { loadStatus, sessionPages, intervalPages } = stores.history.getState()
-  if (loadStatus === 'notRequested') return
+  if (stores.history.getState().loadStatus === 'notRequested') return
   stores.history.setState({
-    sessionPages: reuseIfEqual(
-      sessionPages,
-      repository.sessions.getLoadedPages()
-    ),
-    intervalPages: reuseIfEqual(
-      intervalPages,
-      repository.intervals.getLoadedPages()
-    ),
+    sessionPages: repository.sessions.getLoadedPages(),
+    intervalPages: repository.intervals.getLoadedPages(),
   })
 }
 

@@ -36,16 +36,17 @@ export function createGuardRepository(
       return committedState
     },
     async commit(state) {
-      const entries = {
-        ...encodeChangedState(state, committedState),
-        ...(await sessions.encodeChanges()),
-        ...(await intervals.encodeChanges()),
+      const entries = encodeChangedState(state, committedState)
+      const changedLists = [sessions, intervals].filter((list) =>
+        list.hasChanges()
+      )
+      for (const list of changedLists) {
+        Object.assign(entries, await list.encodeChanges())
       }
       if (Object.keys(entries).length === 0) return
       await storage.setMany(entries)
       committedState = state
-      await sessions.confirmChanges()
-      await intervals.confirmChanges()
+      for (const list of changedLists) await list.confirmChanges()
     },
   }
 }

@@ -18,7 +18,6 @@ interface Page<Item> {
   number: number
   /** Null until the page has been read. Such a page is never written. */
   records: readonly Item[] | null
-  isDirty: boolean
 }
 
 export interface RemovedRecord<Item> {
@@ -36,6 +35,9 @@ export class PagedRepository<Item extends PagedRecord> {
   /** Ascending by `number`; null until the keys have been listed. */
   private pages: Page<Item>[] | null = null
   private appendedRecords: Item[] = []
+  private readonly dirtyPages = new Set<Page<Item>>()
+  /** The result of `getLoadedPages`; null after any page has changed. */
+  private loadedPages: Pages<Item> | null = null
   /** Until a caller asks for the whole list, only the last page stays in memory. */
   private keepsAllPages = false
 
@@ -62,12 +64,19 @@ export class PagedRepository<Item extends PagedRecord> {
     return page !== undefined
   }
 
-  /** The newest pages, down to the first one that has not been read. */
+  /** The newest pages, down to the first one that has not been read. Keeps its identity until one of them changes. */
   getLoadedPages(): Pages<Item> {
-    const recordLists = (this.pages ?? []).map(({ records }) => records)
-    return recordLists
-      .slice(recordLists.lastIndexOf(null) + 1)
-      .filter((records) => records !== null)
+    if (this.loadedPages === null) {
+      const recordLists = (this.pages ?? []).map(({ records }) => records)
+      this.loadedPages = recordLists
+        .slice(recordLists.lastIndexOf(null) + 1)
+        .filter((records) => records !== null)
+    }
+    return this.loadedPages
+  }
+
+  hasChanges(): boolean {
+    return this.appendedRecords.length > 0 || this.dirtyPages.size > 0
   }
 
   /** Applies to the pages that have been read. */
@@ -119,7 +128,7 @@ export class PagedRepository<Item extends PagedRecord> {
 
   /** Reads from the first page, and only as far as records are expired. */
   async purge(range: RetentionRange): Promise<void> {
-    for (const page of await this.placeAppendedRecords()) {
+    for (const page of await this.moveAppendedRecordsToPages()) {
       const records = await this.readPage(page)
       const { expiredCount, hasRetainedRecord } = countExpiredRecords(
         records,
@@ -134,9 +143,9 @@ export class PagedRepository<Item extends PagedRecord> {
 
   /** An emptied page is written too, which makes a deletion atomic. */
   async encodeChanges(): Promise<Record<string, string>> {
-    if (this.appendedRecords.length > 0) await this.placeAppendedRecords()
+    await this.moveAppendedRecordsToPages()
     return Object.fromEntries(
-      this.listDirtyPages().map((page) => [
+      [...this.dirtyPages].map((page) => [
         this.getKey(page),
         encodeRecords(page.records ?? []),
       ])
@@ -145,9 +154,8 @@ export class PagedRepository<Item extends PagedRecord> {
 
   /** Call after writing the result of `encodeChanges`; removes the keys of emptied pages. */
   async confirmChanges(): Promise<void> {
-    const dirtyPages = this.listDirtyPages()
     const emptyPages = new Set(
-      dirtyPages.filter(({ records }) => records?.length === 0)
+      [...this.dirtyPages].filter(({ records }) => records?.length === 0)
     )
     if (emptyPages.size > 0) {
       await this.storage.removeMany(
@@ -155,17 +163,14 @@ export class PagedRepository<Item extends PagedRecord> {
       )
       this.pages = this.pages?.filter((page) => !emptyPages.has(page)) ?? null
     }
-    for (const page of dirtyPages) page.isDirty = false
+    this.dirtyPages.clear()
+    this.loadedPages = null
     if (this.keepsAllPages) return
-    for (const page of this.pages?.slice(0, -1) ?? []) page.records = null
+    this.pages?.slice(0, -1).forEach((page) => (page.records = null))
   }
 
   private getKey(page: Page<Item>): string {
     return `${this.prefix}.${page.number}`
-  }
-
-  private listDirtyPages(): Page<Item>[] {
-    return this.pages?.filter(({ isDirty }) => isDirty) ?? []
   }
 
   /** The keys themselves are the index, so there is none to corrupt. */
@@ -175,7 +180,7 @@ export class PagedRepository<Item extends PagedRecord> {
       .filter((key) => key.startsWith(keyPrefix))
       .map((key) => Number(key.slice(keyPrefix.length)))
       .sort((first, second) => first - second)
-      .map((number) => ({ number, records: null, isDirty: false }))
+      .map((number) => ({ number, records: null }))
     return this.pages
   }
 
@@ -184,24 +189,26 @@ export class PagedRepository<Item extends PagedRecord> {
       const key = this.getKey(page)
       const text = (await this.storage.getMany([key]))[key] ?? ''
       page.records = validateRecords(decodeRecords(key, text), this.schema)
+      this.loadedPages = null
     }
     return page.records
   }
 
   private replaceRecords(page: Page<Item>, records: readonly Item[]): void {
     page.records = records
-    page.isDirty = true
+    this.dirtyPages.add(page)
+    this.loadedPages = null
   }
 
   private addPage(pages: Page<Item>[], number: number): Page<Item> {
-    const page = { number, records: [], isDirty: true }
+    const page = { number, records: [] }
     const nextIndex = pages.findIndex((other) => other.number > number)
     pages.splice(nextIndex === -1 ? pages.length : nextIndex, 0, page)
     return page
   }
 
   /** A last page that cannot be read counts as full, so new records never wait for it. */
-  private async placeAppendedRecords(): Promise<Page<Item>[]> {
+  private async moveAppendedRecordsToPages(): Promise<Page<Item>[]> {
     const pages = await this.listPages()
     for (const record of this.appendedRecords.splice(0)) {
       const lastPage = pages.at(-1)

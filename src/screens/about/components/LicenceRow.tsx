@@ -31,7 +31,7 @@ export function LicenceRow({
         title={name}
         onClose={() => setIsSheetVisible(false)}
       >
-        <Card tabIndex={0}>
+        <Card>
           <ThemedText variant="label">{licence}</ThemedText>
           <ThemedText variant="detail">{copyright}</ThemedText>
         </Card>

@@ -11,7 +11,9 @@ export function StatusCheck({ status }: { status: 'on' | 'off' }): ReactNode {
 
   async function checkStatus(): Promise<void> {
     await runtime.commands.refresh()
-    const hasFailed = runtime.stores.guard.getState().faults.includes('command')
+    const hasFailed = runtime.stores.guard
+      .getState()
+      .faults.includes('systemStatus')
     setCheckedAtMs(hasFailed ? null : runtime.getMoment().epochMs)
   }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Section } from '@/components/Section'
 import type { ManufacturerGuide } from '@/features/settings/manufacturerGuide'
-import { StepList } from '@/screens/settings/components/StepList'
+import { StepList } from '@/components/StepList'
 import { useLocalizer } from '@/services/runtimeContext'
 
 const STEP_KEYS = ['background', 'launch'] as const

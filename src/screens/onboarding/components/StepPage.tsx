@@ -6,8 +6,8 @@ import { Row } from '@/components/Row'
 import { GAP, SCREEN_MARGIN } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { useHasLargeText } from '@/components/useHasLargeText'
-import { StateHeader } from '@/screens/status/components/StateHeader'
-import { useIsTallWindow } from '@/screens/status/useIsTallWindow'
+import { StateHeader } from '@/components/StateHeader'
+import { useIsTallWindow } from '@/components/useIsTallWindow'
 import { useLocalizer } from '@/services/runtimeContext'
 import {
   STEP_ICONS,

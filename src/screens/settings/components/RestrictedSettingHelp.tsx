@@ -3,7 +3,7 @@ import { Button } from '@/components/Button'
 import { LinkRow } from '@/components/Row'
 import { Sheet } from '@/components/Sheet'
 import { useCommands, useLocalizer } from '@/services/runtimeContext'
-import { StepList } from './StepList'
+import { StepList } from '@/components/StepList'
 
 const STEP_KEYS = ['attempt', 'allow', 'enable'] as const
 

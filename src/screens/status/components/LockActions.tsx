@@ -8,7 +8,7 @@ import {
   useGuardStore,
   useLocalizer,
 } from '@/services/runtimeContext'
-import { useIsMicrophoneRefused } from '../useIsMicrophoneRefused'
+import { useIsMicrophoneRefused } from '@/components/useIsMicrophoneRefused'
 import { AllowSheet } from './AllowSheet'
 import { SystemToggleLink } from './SystemToggleLink'
 

@@ -9,9 +9,9 @@ import {
   useLocalizer,
 } from '@/services/runtimeContext'
 import type { StatusBadge } from '@/types/lock'
-import { useIsTallWindow } from '../useIsTallWindow'
+import { useIsTallWindow } from '@/components/useIsTallWindow'
 import { AllowanceCountdown } from './AllowanceCountdown'
-import { StateHeader } from './StateHeader'
+import { StateHeader } from '@/components/StateHeader'
 import { StatusDescription } from './StatusDescription'
 import { StatusEmblem } from './StatusEmblem'
 

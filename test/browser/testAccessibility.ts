@@ -1,6 +1,6 @@
 import { source as axeSource } from 'axe-core'
-import { setUpBrowser, waitForAnimations } from '../browser/browserPhone'
-import { allScenes } from '../scenes/allScenes'
+import type { Scene } from '../scenes/scene'
+import { setUpBrowser, waitForAnimations } from './browserPhone'
 
 const MIN_TARGET_SIZE = 48
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']
@@ -8,8 +8,6 @@ const CONTROL_SELECTOR = ['button', 'switch', 'radio', 'checkbox', 'tab']
   .map((role) => `[role=${role}]`)
   .concat('input')
   .join(',')
-
-const { openPhone } = setUpBrowser()
 
 async function listAxeViolations(page, colorScheme) {
   await page.emulateMedia({ colorScheme })
@@ -37,17 +35,22 @@ async function listSmallTargets(page) {
   return controls.filter(({ size }) => size > 0 && size < MIN_TARGET_SIZE)
 }
 
-it.each(allScenes)(
-  '$name has no accessibility violation',
-  async ({ options, play }) => {
-    const phone = await openPhone(options)
-    await play?.(phone)
-    await phone.page.evaluate(axeSource)
+/** Each group of scenes has its own test file, so that Jest runs the groups in parallel. */
+export function testAccessibility(scenes: Scene[]): void {
+  const { openPhone } = setUpBrowser()
 
-    expect([
-      ...(await listAxeViolations(phone.page, 'light')),
-      ...(await listAxeViolations(phone.page, 'dark')),
-      ...(await listSmallTargets(phone.page)),
-    ]).toEqual([])
-  }
-)
+  it.each(scenes)(
+    '$name has no accessibility violation',
+    async ({ options, play }) => {
+      const phone = await openPhone(options)
+      await play?.(phone)
+      await phone.page.evaluate(axeSource)
+
+      expect([
+        ...(await listAxeViolations(phone.page, 'light')),
+        ...(await listAxeViolations(phone.page, 'dark')),
+        ...(await listSmallTargets(phone.page)),
+      ]).toEqual([])
+    }
+  )
+}

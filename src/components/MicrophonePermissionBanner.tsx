@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { Banner, type BannerAction } from '@/components/Banner'
-import { useMicrophonePermissionGate } from '@/components/useMicrophonePermissionGate'
+import { Banner, type BannerAction } from './Banner'
+import { useMicrophonePermissionGate } from './useMicrophonePermissionGate'
 import {
   useCommands,
   useGuardStore,

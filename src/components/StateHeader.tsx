@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { ThemedText } from '@/components/ThemedText'
+import { ThemedText } from './ThemedText'
 
 interface StateHeaderProps {
   emblem: ReactNode

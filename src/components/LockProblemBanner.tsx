@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
-import { Banner, type BannerAction } from '@/components/Banner'
-import type { IconName } from '@/components/Icon'
+import { Banner, type BannerAction } from './Banner'
+import type { IconName } from './Icon'
 import {
   useCommands,
   useGuardStore,
   useLocalizer,
 } from '@/services/runtimeContext'
 import type { LockProblem } from '@/types/lock'
-import { useIsMicrophoneRefused } from '../useIsMicrophoneRefused'
+import { useIsMicrophoneRefused } from './useIsMicrophoneRefused'
 import { MicrophonePermissionBanner } from './MicrophonePermissionBanner'
 
 type CaptureProblem = Exclude<LockProblem, 'permissionDenied'>

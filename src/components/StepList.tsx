@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { RowGroup } from '@/components/Card'
-import { Row } from '@/components/Row'
-import { RADIUS, useTheme } from '@/components/theme'
-import { ThemedText } from '@/components/ThemedText'
+import { RowGroup } from './Card'
+import { Row } from './Row'
+import { RADIUS, useTheme } from './theme'
+import { ThemedText } from './ThemedText'
 
 interface StepListProps {
   steps: readonly { title: string; description: string }[]

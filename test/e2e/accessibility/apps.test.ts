@@ -1,0 +1,4 @@
+import { testAccessibility } from '../../browser/testAccessibility'
+import { appsScenes } from '../../scenes/appsScenes'
+
+testAccessibility(appsScenes)

@@ -1,0 +1,4 @@
+import { testAccessibility } from '../../browser/testAccessibility'
+import { failureScenes } from '../../scenes/failureScenes'
+
+testAccessibility(failureScenes)

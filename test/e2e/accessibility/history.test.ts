@@ -1,0 +1,4 @@
+import { testAccessibility } from '../../browser/testAccessibility'
+import { historyScenes } from '../../scenes/historyScenes'
+
+testAccessibility(historyScenes)

@@ -1,0 +1,4 @@
+import { testAccessibility } from '../../browser/testAccessibility'
+import { settingsScenes } from '../../scenes/settingsScenes'
+
+testAccessibility(settingsScenes)

@@ -1,0 +1,4 @@
+import { testAccessibility } from '../../browser/testAccessibility'
+import { statusScenes } from '../../scenes/statusScenes'
+
+testAccessibility(statusScenes)
