@@ -7,7 +7,7 @@ import { ScreenBody, type ScreenBodyProps } from './ScreenBody'
 import { SCREEN_MARGIN, useTheme } from './theme'
 import { ThemedText } from './ThemedText'
 
-export function DetailHeader({ title }: { title: string }): ReactNode {
+function DetailHeader({ title }: { title: string }): ReactNode {
   const { t } = useLocalizer()
   const theme = useTheme()
   const navigation = useNavigation()

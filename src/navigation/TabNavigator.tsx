@@ -1,10 +1,9 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { Logo } from '@/components/Logo'
+import { StyleSheet, useWindowDimensions } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
+import { BrandHeader } from '@/components/BrandHeader'
 import { FONTS, SCREEN_MARGIN, useTheme } from '@/components/theme'
-import { ThemedText } from '@/components/ThemedText'
-import { useHasLargeText } from '@/components/useHasLargeText'
 import { AppsScreen } from '@/screens/apps/AppsScreen'
 import { HistoryScreen } from '@/screens/history/HistoryScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
@@ -12,30 +11,31 @@ import { StatusScreen } from '@/screens/status/StatusScreen'
 import { useLocalizer } from '@/services/runtimeContext'
 import type { TabRoutes } from '@/types/routes'
 
+/** Fits four equal tabs with the longest title at the default font size. */
+const MIN_FIXED_BAR_WIDTH = 320
+
 const Tabs = createMaterialTopTabNavigator<TabRoutes>()
 
 export function TabNavigator(): ReactNode {
   const { t } = useLocalizer()
   const theme = useTheme()
-  const hasLargeText = useHasLargeText()
+  const isMotionReduced = useReducedMotion()
+  const { width, fontScale } = useWindowDimensions()
+  const isScrolling = width < MIN_FIXED_BAR_WIDTH * fontScale
   return (
     <>
-      <View style={styles.header}>
-        <Logo size={32} />
-        <ThemedText role="heading" variant="headline">
-          {t('common.appName')}
-        </ThemedText>
-      </View>
+      <BrandHeader />
       <Tabs.Navigator
         screenOptions={({ route }) => ({
           title: t(`common.tabs.${route.name}`),
           lazy: true,
-          tabBarScrollEnabled: hasLargeText,
+          animationEnabled: !isMotionReduced,
+          tabBarScrollEnabled: isScrolling,
           tabBarActiveTintColor: theme.primary.accent,
           tabBarInactiveTintColor: theme.textMuted,
           tabBarPressColor: theme.ripple,
           tabBarStyle: [styles.tabBar, { borderBottomColor: theme.border }],
-          tabBarItemStyle: hasLargeText ? styles.scrollingTab : styles.tab,
+          tabBarItemStyle: isScrolling ? styles.scrollingTab : styles.tab,
           tabBarLabelStyle: styles.label,
           tabBarIndicatorStyle: styles.indicator,
         })}
@@ -55,17 +55,14 @@ export function TabNavigator(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 12,
-    paddingBottom: 4,
-  },
   tabBar: { borderBottomWidth: 1, elevation: 0, boxShadow: 'none' },
   tab: { paddingHorizontal: 0 },
   scrollingTab: { width: 'auto', paddingHorizontal: SCREEN_MARGIN },
   label: { fontFamily: FONTS.semiBold, fontSize: 15, marginHorizontal: 0 },
-  indicator: { height: 3, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
+  indicator: {
+    height: 3,
+    marginHorizontal: SCREEN_MARGIN,
+    borderTopLeftRadius: 3,
+    borderTopRightRadius: 3,
+  },
 })

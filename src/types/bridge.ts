@@ -3,7 +3,7 @@ import { captureStatusSchema } from './lock'
 import { momentSchema } from './time'
 
 /** What Kotlin observes now. It is never stored. */
-export const guardStatusSchema = z.object({
+const guardStatusSchema = z.object({
   now: momentSchema,
   isServiceRunning: z.boolean(),
   /** `released` while the lock is not requested or the service is not running. */

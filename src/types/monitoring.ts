@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { isoTimeSchema } from './time'
 
-export const gapCauseSchema = z.enum([
+const gapCauseSchema = z.enum([
   'guard_off',
   'phone_off',
   'stopped_by_android',

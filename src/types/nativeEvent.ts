@@ -38,9 +38,8 @@ export type StartEvent = z.infer<typeof startEventSchema>
 const changeEventSchema = recordingEventSchema.extend({
   type: z.enum(['update', 'stop']),
 })
-export type RecordingChangeEvent = z.infer<typeof changeEventSchema>
 
-export type NativeMicEvent = StartEvent | RecordingChangeEvent
+export type NativeMicEvent = StartEvent | z.infer<typeof changeEventSchema>
 
 /** Sent once per service instance, before the start events of its first snapshot. */
 const serviceStartedEventSchema = timestampedEventSchema.extend({

@@ -20,7 +20,7 @@ export const inputDeviceSchema = z.enum([
 ])
 export type InputDevice = z.infer<typeof inputDeviceSchema>
 
-export const micSessionSchema = z.object({
+const micSessionSchema = z.object({
   id: z.string(),
   startedAt: isoTimeSchema,
   endedAt: isoTimeSchema.nullable(),

@@ -222,5 +222,3 @@ export function createPhoneActions(phone: SimulatedPhone) {
     },
   }
 }
-
-export type PhoneActions = ReturnType<typeof createPhoneActions>

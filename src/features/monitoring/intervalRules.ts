@@ -43,7 +43,7 @@ export function recordServiceEvent(
     : { state }
 }
 
-/** Ends the interval in `slot` at `endedAt`, and opens `next` in its place. */
+/** Ends the interval in `slot` at `endedAt`, and replaces it with `next`. */
 function replaceInterval(
   previousState: GuardState,
   slot: 'coverage' | 'locked',

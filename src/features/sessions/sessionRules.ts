@@ -1,5 +1,5 @@
 import type { CaptureStatus } from '@/types/lock'
-import type { RecordingChangeEvent, StartEvent } from '@/types/nativeEvent'
+import type { NativeMicEvent, StartEvent } from '@/types/nativeEvent'
 import type { OpenRecording } from '@/types/session'
 import type { Moment } from '@/types/time'
 import { alertOnLockResult, alertOnStart } from '../alerts/alertRules'
@@ -67,7 +67,7 @@ function applyObservation(
 
 export function updateRecording(
   state: GuardState,
-  event: RecordingChangeEvent
+  event: NativeMicEvent
 ): Transition {
   const recording = findRecording(state, event.sessionKey)
   if (!recording) return { state }
@@ -129,7 +129,7 @@ function closeRecording(
 
 export function stopRecording(
   state: GuardState,
-  event: RecordingChangeEvent
+  event: NativeMicEvent
 ): Transition {
   return closeRecording(state, event.sessionKey, getEventMoment(event), true)
 }

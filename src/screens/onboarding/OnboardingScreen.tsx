@@ -1,11 +1,7 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
-import { Logo } from '@/components/Logo'
-import { SCREEN_MARGIN } from '@/components/theme'
-import { ThemedText } from '@/components/ThemedText'
-import { useLocalizer } from '@/services/runtimeContext'
+import { BrandHeader } from '@/components/BrandHeader'
 import { StepFooter } from './components/StepFooter'
 import { StepPage } from './components/StepPage'
 import { ONBOARDING_STEPS, type OnboardingStep } from './onboardingSteps'
@@ -14,14 +10,10 @@ const Steps = createMaterialTopTabNavigator<Record<OnboardingStep, undefined>>()
 
 /** The navigator supplies the swipe, and makes Android's back button return to the previous step. */
 export function OnboardingScreen(): ReactNode {
-  const { t } = useLocalizer()
   const isMotionReduced = useReducedMotion()
   return (
     <>
-      <View style={styles.header}>
-        <Logo size={32} />
-        <ThemedText variant="headline">{t('common.appName')}</ThemedText>
-      </View>
+      <BrandHeader />
       <Steps.Navigator
         backBehavior="order"
         tabBarPosition="bottom"
@@ -37,13 +29,3 @@ export function OnboardingScreen(): ReactNode {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 12,
-  },
-})

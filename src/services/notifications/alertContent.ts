@@ -9,7 +9,7 @@ import type {
   NotificationButton,
 } from '@/types/notification'
 
-export function joinSentences(sentences: (string | false | null)[]): string {
+function joinSentences(sentences: (string | false | null)[]): string {
   return sentences.filter(Boolean).join(' ')
 }
 

@@ -4,6 +4,7 @@ import {
   advanceClockReference,
   getRetentionRange,
 } from '@/features/retention/retention'
+import type { AlertSeries } from '@/types/guardRecords'
 import type { Moment } from '@/types/time'
 import type { GuardRepository } from '../storage/guardRepository'
 
@@ -25,6 +26,8 @@ export async function purgeExpiredRecords(
   const isInterruptionExpired =
     monitoring.interruption !== null &&
     monitoring.interruption.endedAt < range.cutoff
+  const isSeriesExpired = ({ firstStartedAt }: AlertSeries): boolean =>
+    firstStartedAt < range.cutoff
   return {
     ...state,
     clockReference,
@@ -33,6 +36,9 @@ export async function purgeExpiredRecords(
     apps: mapLastSeenTimes(state.apps, ({ lastSeenAt }) =>
       lastSeenAt !== null && lastSeenAt < range.cutoff ? null : lastSeenAt
     ),
+    alertSeries: state.alertSeries.some(isSeriesExpired)
+      ? state.alertSeries.filter((series) => !isSeriesExpired(series))
+      : state.alertSeries,
     monitoring: isInterruptionExpired
       ? { ...monitoring, interruption: null }
       : monitoring,

@@ -7,7 +7,7 @@ import type { KeyValueStorage } from '@/types/platform'
 import type { Pages } from '../stores'
 import { decodeRecords, encodeRecords, validateRecords } from './recordCodec'
 
-export const PAGE_SIZE = 100
+const PAGE_SIZE = 100
 
 interface PagedRecord {
   id: string

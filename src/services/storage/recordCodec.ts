@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-export const FORMAT_VERSION = 1
+const FORMAT_VERSION = 1
 
 const VERSION_PREFIX = /^\s*\{\s*"formatVersion"\s*:\s*(\d+)/
 const envelopeSchema = z.object({ records: z.array(z.unknown()) })
