@@ -34,7 +34,7 @@ export function ConfirmDialog({
 
   return (
     <Overlay {...overlayProps} position="center">
-      <ScrollView
+      <View
         style={[
           styles.panel,
           {
@@ -43,14 +43,15 @@ export function ConfirmDialog({
             marginBottom: bottom + 24,
           },
         ]}
-        contentContainerStyle={styles.content}
       >
-        <ThemedText role="heading" variant="title">
-          {overlayProps.title}
-        </ThemedText>
-        <ThemedText variant="paragraph" isMuted>
-          {message}
-        </ThemedText>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <ThemedText role="heading" variant="title">
+            {overlayProps.title}
+          </ThemedText>
+          <ThemedText variant="paragraph" isMuted>
+            {message}
+          </ThemedText>
+        </ScrollView>
         <View style={styles.buttons}>
           <Button title={confirmTitle} tone="danger" onPress={confirm} />
           <Button
@@ -60,19 +61,19 @@ export function ConfirmDialog({
             onPress={overlayProps.onClose}
           />
         </View>
-      </ScrollView>
+      </View>
     </Overlay>
   )
 }
 
 const styles = StyleSheet.create({
   panel: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '88%',
     maxWidth: 400,
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },
-  content: { gap: 8, padding: 20 },
-  buttons: { gap: 8, marginTop: 12 },
+  content: { gap: 8, padding: 20, paddingBottom: 8 },
+  buttons: { gap: 8, padding: 20, paddingTop: 12 },
 })

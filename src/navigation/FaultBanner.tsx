@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { SCREEN_MARGIN } from '@/components/theme'
+import { useHasLargeText } from '@/components/useHasLargeText'
 import {
   useCommands,
   useGuardStore,
@@ -13,6 +14,8 @@ export function FaultBanner(): ReactNode {
   const { t } = useLocalizer()
   const { refresh } = useCommands()
   const fault = useGuardStore(({ faults }) => faults[0])
+  // The banner does not scroll, so with large text it keeps only its title.
+  const hasLargeText = useHasLargeText()
   if (!fault) return null
   const title = fault === 'command' ? t('common.dismiss') : t('common.tryAgain')
   return (
@@ -21,7 +24,9 @@ export function FaultBanner(): ReactNode {
         tone="danger"
         icon="triangle-alert"
         title={t(`common.fault.${fault}.title`)}
-        description={t(`common.fault.${fault}.description`)}
+        description={
+          hasLargeText ? undefined : t(`common.fault.${fault}.description`)
+        }
         actions={[{ title, onPress: () => void refresh() }]}
       />
     </View>

@@ -35,7 +35,7 @@ describe('buttons', () => {
 
     await perform(() => device.turnScreenOff())
 
-    expect(screen.getByText(/because the screen turned off/)).toBeVisible()
+    expect(screen.getByText(/: the screen turned off/)).toBeVisible()
   })
 
   it('disables Allow while unlocked', async () => {
