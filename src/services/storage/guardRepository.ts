@@ -6,6 +6,7 @@ import { closedIntervalSchema, type ClosedInterval } from '@/types/monitoring'
 import type { KeyValueStorage } from '@/types/platform'
 import { closedSessionSchema, type ClosedSession } from '@/types/session'
 import { PagedRepository } from './pagedRepository'
+import { createRecordEncoder } from './recordCodec'
 import { decodeState, encodeChangedState, STATE_KEY_NAMES } from './stateKeys'
 
 export interface GuardRepository {
@@ -26,6 +27,7 @@ export function createGuardRepository(
     'intervals',
     closedIntervalSchema
   )
+  const encodeRecords = createRecordEncoder()
   let committedState = INITIAL_GUARD_STATE
 
   return {
@@ -36,12 +38,12 @@ export function createGuardRepository(
       return committedState
     },
     async commit(state) {
-      const entries = encodeChangedState(state, committedState)
+      const entries = encodeChangedState(state, committedState, encodeRecords)
       const changedLists = [sessions, intervals].filter((list) =>
         list.hasChanges()
       )
       for (const list of changedLists) {
-        Object.assign(entries, await list.encodeChanges())
+        Object.assign(entries, await list.encodeChanges(encodeRecords))
       }
       if (Object.keys(entries).length === 0) return
       await storage.setMany(entries)

@@ -5,7 +5,11 @@ import {
 } from '@/features/retention/retention'
 import type { KeyValueStorage } from '@/types/platform'
 import type { Pages } from '../stores'
-import { decodeRecords, encodeRecords, validateRecords } from './recordCodec'
+import {
+  decodeRecords,
+  validateRecords,
+  type EncodeRecords,
+} from './recordCodec'
 
 const PAGE_SIZE = 100
 
@@ -142,7 +146,9 @@ export class PagedRepository<Item extends PagedRecord> {
   }
 
   /** An emptied page is written too, which makes a deletion atomic. */
-  async encodeChanges(): Promise<Record<string, string>> {
+  async encodeChanges(
+    encodeRecords: EncodeRecords
+  ): Promise<Record<string, string>> {
     await this.moveAppendedRecordsToPages()
     return Object.fromEntries(
       [...this.dirtyPages].map((page) => [

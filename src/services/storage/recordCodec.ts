@@ -7,10 +7,28 @@ const envelopeSchema = z.object({ records: z.array(z.unknown()) })
 
 export class NewerFormatError extends Error {}
 
-/** Valid JSON with one record per line, so that a truncated value loses only its last record. */
-export function encodeRecords(records: readonly unknown[]): string {
-  const lines = records.map((record) => JSON.stringify(record)).join(',\n')
-  return `{"formatVersion":${FORMAT_VERSION},"records":[\n${lines}\n]}`
+export type EncodeRecords = (records: readonly unknown[]) => string
+
+/**
+ * The encoder writes valid JSON with one record per line, so that a truncated
+ * value loses only its last record. Records are immutable, so it serializes
+ * each one once, however often its list is written.
+ */
+export function createRecordEncoder(): EncodeRecords {
+  const linesByRecord = new WeakMap<object, string>()
+
+  function encodeRecord(record: unknown): string {
+    if (typeof record !== 'object' || record === null)
+      return JSON.stringify(record)
+    const cachedLine = linesByRecord.get(record)
+    if (cachedLine !== undefined) return cachedLine
+    const line = JSON.stringify(record)
+    linesByRecord.set(record, line)
+    return line
+  }
+
+  return (records) =>
+    `{"formatVersion":${FORMAT_VERSION},"records":[\n${records.map(encodeRecord).join(',\n')}\n]}`
 }
 
 /** Returns undefined for text that is not JSON. */

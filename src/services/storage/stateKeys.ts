@@ -15,7 +15,11 @@ import {
 import { lockStateSchema } from '@/types/lock'
 import { openRecordingSchema } from '@/types/session'
 import { isoTimeSchema } from '@/types/time'
-import { decodeRecords, encodeRecords, validateRecords } from './recordCodec'
+import {
+  decodeRecords,
+  validateRecords,
+  type EncodeRecords,
+} from './recordCodec'
 import { fromSettingsRecords, toSettingsRecords } from './settingsRecord'
 
 /** A field of `GuardState` that is stored under its own name. */
@@ -93,7 +97,8 @@ export function decodeState(values: Record<string, string | null>): GuardState {
 /** Rules replace a field to change it, so identity tells what needs writing. */
 export function encodeChangedState(
   state: GuardState,
-  committedState: GuardState
+  committedState: GuardState,
+  encodeRecords: EncodeRecords
 ): Record<string, string> {
   return Object.fromEntries(
     STATE_KEYS.filter(({ name }) => state[name] !== committedState[name]).map(
