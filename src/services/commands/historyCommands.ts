@@ -47,8 +47,8 @@ export function createHistoryCommands(
   }
 
   async function clearRecords(): Promise<void> {
-    // Listing the keys is the step that can fail; it precedes both deletions.
-    await sessions.listKeys()
+    // Both reads precede both deletions, so a failed read deletes nothing.
+    await sessions.readPageNumbers()
     await intervals.clear()
     await sessions.clear()
     lastDeletion = []

@@ -55,8 +55,9 @@ export class PagedRepository<Item extends PagedRecord> {
     this.appendedRecords.push(record)
   }
 
-  async listKeys(): Promise<string[]> {
-    return (await this.listPages()).map((page) => this.getKey(page))
+  /** After this has succeeded, `clear` cannot fail. */
+  async readPageNumbers(): Promise<void> {
+    await this.listPages()
   }
 
   /** Reads the newest unread page; resolves to false when there is none. */
